@@ -1,0 +1,68 @@
+import type { Config, PieceSetup } from './config';
+import { nameKey } from './names';
+import { refitMarks } from './passage';
+
+export interface AudioRef {
+  id: string;
+  fileName: string;
+  /** Relative to the app's folder, which moves when iOS updates the app. */
+  localPath: string;
+  durationSec: number;
+  importedAt: string;
+}
+
+/** The imported tracks, newest first, and the track that the learner gave for each hint's key. */
+export interface AudioLibrary {
+  tracks: readonly AudioRef[];
+  hints: ReadonlyMap<string, string>;
+}
+
+export interface Attached {
+  piece: PieceSetup;
+  /** The passage reached past the end of the track, and the learner must be told. */
+  passageFitted: boolean;
+}
+
+export function trackOf(
+  { audioId }: Pick<PieceSetup, 'audioId'>,
+  tracks: readonly AudioRef[],
+): AudioRef | undefined {
+  return tracks.find((track) => track.id === audioId);
+}
+
+export function attachTrack(piece: PieceSetup, track: AudioRef): Attached {
+  const marks = refitMarks(piece, track.durationSec);
+  const audioFileName = piece.audioFileName ?? track.fileName;
+  return {
+    piece: { ...piece, ...marks, audioId: track.id, audioFileName },
+    passageFitted: marks !== null,
+  };
+}
+
+function trackForHint(hint: string | null, { tracks, hints }: AudioLibrary): AudioRef | undefined {
+  if (hint === null) return undefined;
+  const key = nameKey(hint);
+  return (
+    tracks.find((track) => track.id === hints.get(key)) ??
+    tracks.find((track) => nameKey(track.fileName) === key)
+  );
+}
+
+export interface Matched {
+  config: Config;
+  /** The pieces whose passage had to be fitted to the track that was found. */
+  fitted: PieceSetup[];
+}
+
+/** Points each piece at a track of this device: its own, the one its hint names, or none. */
+export function matchAudio(config: Config, library: AudioLibrary): Matched {
+  const results = config.pieces.map((piece): Attached => {
+    const track = trackOf(piece, library.tracks) ?? trackForHint(piece.audioFileName, library);
+    if (track) return attachTrack(piece, track);
+    return { piece: { ...piece, audioId: null }, passageFitted: false };
+  });
+  return {
+    config: { ...config, pieces: results.map(({ piece }) => piece) },
+    fitted: results.filter(({ passageFitted }) => passageFitted).map(({ piece }) => piece),
+  };
+}
