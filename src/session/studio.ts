@@ -1,0 +1,71 @@
+import { Mutex } from 'async-mutex';
+
+import type { Facing } from '../device/capture';
+import type { Device } from '../device/device';
+import type { TempFile } from '../device/files';
+import { renderClickTrack } from '../domain/clickTrack';
+import type { Config } from '../domain/config';
+import type { Medium } from '../domain/recording';
+import { loadRendered } from './renderedSound';
+import { type Equipment, type RollEvents, type Rolling, rollTake } from './rollTake';
+
+/**
+ * The recap's equipment. On iOS the order matters throughout: the audio mode must allow recording
+ * from before the camera opens until after it has closed, or the take has no sound.
+ */
+export interface Studio {
+  /** Falls back on the microphone if there is no `facing` or no camera. Rejects if that fails too. */
+  open: (facing: Facing | null, signal: AbortSignal) => Promise<Medium>;
+  /** Counts in and records. */
+  roll: (events: RollEvents & { onInterrupted: () => void }) => void;
+  /** Ends the take, closes, and hands over the file. */
+  finish: () => Promise<TempFile | null>;
+  /** Frees everything, and throws away a take that is under way. Never fails. */
+  close: () => Promise<void>;
+}
+
+export function createStudio(device: Device, config: Config): Studio {
+  const { audio, capture, temp } = device;
+  const turns = new Mutex();
+  let held: Partial<Equipment & { rolling: Rolling; onInterrupted: () => void }> | null = null;
+
+  async function open(facing: Facing | null, signal: AbortSignal): Promise<Medium> {
+    const kit: typeof held = (held = {});
+    await audio.setMode('recap');
+    const track = renderClickTrack(config, config.recapMaxSec);
+    const onInterrupted = (): void => kit.onInterrupted?.();
+    kit.clicks = (await loadRendered(device, 'clicks', track, { onInterrupted })) ?? undefined;
+    if (!kit.clicks) throw new Error('The click track could not be prepared');
+
+    const camera = facing && !signal.aborted ? await capture.openCamera(facing, signal) : null;
+    kit.recorder = camera ?? (signal.aborted ? null : await capture.openMicrophone()) ?? undefined;
+    if (!kit.recorder) throw new Error('Neither the camera nor the microphone opened');
+    return kit.recorder.medium;
+  }
+
+  async function packUp(): Promise<TempFile | null> {
+    if (!held) return null;
+    const { clicks, recorder, rolling } = held;
+    held = null;
+    const file = (await rolling?.stop()) ?? null;
+    await recorder?.close();
+    clicks?.release();
+    // A phone call can make the system refuse a change of mode, which must not cost the take.
+    await audio.setMode('practice').catch(() => undefined);
+    return file;
+  }
+
+  return {
+    open: (facing, signal) => turns.runExclusive(() => open(facing, signal)),
+    roll({ onInterrupted, ...events }) {
+      if (!held?.clicks || !held.recorder) return events.onEnded();
+      held.onInterrupted = onInterrupted;
+      held.rolling = rollTake({ clicks: held.clicks, recorder: held.recorder }, config, events);
+    },
+    finish: () => turns.runExclusive(packUp),
+    async close() {
+      const file = await turns.runExclusive(packUp);
+      if (file) temp.remove(file);
+    },
+  };
+}
