@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/favicon.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#e2d8c4, #000);
+      }
+      #root {
+        display: flex;
+      }
+      .other-tab {
+        margin: auto;
+        padding: 24px;
+        font-family: system-ui, sans-serif;
+        line-height: 1.5;
+        text-align: center;
+      }
+      /* On a desktop, the app is a column as wide as a phone. */
+      @media (pointer: fine) and (min-width: 900px) and (min-height: 560px) {
+        #root {
+          max-width: 430px;
+          margin: auto;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
