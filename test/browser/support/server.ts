@@ -1,0 +1,14 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+/** Serves the exported app on a free port of this machine. */
+export async function serveExport() {
+  const server = createServer(sirv('dev/dist', { single: true, etag: true })).listen(
+    0,
+    '127.0.0.1',
+  );
+  await once(server, 'listening');
+  return { url: `http://127.0.0.1:${server.address().port}`, close: () => server.close() };
+}
