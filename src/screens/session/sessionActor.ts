@@ -1,4 +1,5 @@
 import { createActorContext } from '@xstate/react';
+import { useCallback } from 'react';
 
 import type { SessionEvent } from '../../session/context';
 import { sessionMachine } from '../../session/machine';
@@ -9,7 +10,8 @@ export const {
   useSelector: useSession,
 } = createActorContext(sessionMachine);
 
+/** The returned function is referentially stable, so effects can list it as a dependency. */
 export function useSend(): (event: SessionEvent) => void {
   const actor = useSessionActor();
-  return (event) => actor.send(event);
+  return useCallback((event) => actor.send(event), [actor]);
 }
