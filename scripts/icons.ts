@@ -2,7 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { DARK, LIGHT } from '../src/ui/palettes';
-import { LAUNCH } from '../test/browser/support/chromium';
+import { LAUNCH_OPTIONS } from '../test/browser/support/chromium';
 
 function emblem({ body, accent, ground = 'none', scale = 1 }) {
   const ticks = Array.from(
@@ -32,7 +32,7 @@ const PICTURES = {
 };
 
 async function main() {
-  const browser = await chromium.launch(LAUNCH);
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   for (const [path, [size, look]] of Object.entries(PICTURES)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin: 0">${emblem(look)}</body>`);

@@ -1,13 +1,14 @@
-// Photographs every screen into screenshots/, and makes the README's strip from four of them.
-// With names as arguments, only those variants are taken.
+// Captures every screen into screenshots/<variant>/, and builds docs/screens.png from four of them.
+// Arguments name the variants to capture. The default is all of them.
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { LAUNCH, PHONE } from '../test/browser/support/chromium';
-import { drive } from '../test/browser/support/driver';
+import { AppDriver } from '../test/browser/support/AppDriver';
+import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from '../test/browser/support/chromium';
 import { serveExport } from '../test/browser/support/server';
-import { LONGEST_NAMES, tour, TOUR_TIME, USUAL_NAMES } from '../test/browser/support/tour';
+import { visitAllScreens } from '../test/browser/support/tour';
+import { LONGEST_NAMES, TOUR_START_TIME, TYPICAL_NAMES } from '../test/browser/support/tourData';
 
 const VARIANTS = {
   phone: { deviceScaleFactor: 2 },
@@ -18,40 +19,40 @@ const VARIANTS = {
   landscape: { viewport: { width: 844, height: 390 } },
   tablet: { viewport: { width: 820, height: 1180 } },
 };
-const STRIP = ['home', 'listen', 'practice', 'reports'];
+const README_SCREENS = ['home', 'listen', 'practice', 'reports'];
 
-async function photograph(browser, url, variant) {
-  const { names = USUAL_NAMES, ...options } = VARIANTS[variant];
-  const page = await (await browser.newContext({ ...PHONE, ...options })).newPage();
-  const app = await drive(page, { url, locale: options.locale });
-  await page.clock.install({ time: TOUR_TIME });
-  await app.open();
+async function captureVariant(browser, baseUrl, variant) {
+  const { names = TYPICAL_NAMES, ...options } = VARIANTS[variant];
+  const page = await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, ...options });
+  const app = await AppDriver.attachToPage(page, baseUrl, options.locale);
+  await page.clock.install({ time: TOUR_START_TIME });
+  await app.launchApp();
 
-  async function visit(name, part) {
-    await part?.evaluate((element) => element.scrollIntoView());
+  async function captureScreen(name, scrollTarget) {
+    await scrollTarget?.evaluate((element) => element.scrollIntoView());
     await page.waitForTimeout(200);
     await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
   }
-  await tour(app, visit, names);
+  await visitAllScreens(app, captureScreen, names);
   await page.close();
 }
 
-async function makeStrip(browser) {
-  const pictures = STRIP.map((name) => {
+async function buildReadmeImage(browser) {
+  const images = README_SCREENS.map((name) => {
     const data = readFileSync(`screenshots/phone/${name}.png`, 'base64');
     return `<img src="data:image/png;base64,${data}" style="width: 390px; border-radius: 32px; border: 1px solid #8d816c">`;
   });
   const page = await browser.newPage({ viewport: { width: 1700, height: 900 } });
-  await page.setContent(`<div style="display: inline-flex; gap: 24px">${pictures.join('')}</div>`);
+  await page.setContent(`<div style="display: inline-flex; gap: 24px">${images.join('')}</div>`);
   await page.locator('div').screenshot({ path: 'docs/screens.png', omitBackground: true });
 }
 
 async function main(variants) {
   const server = await serveExport();
-  const browser = await chromium.launch(LAUNCH);
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
-    for (const variant of variants) await photograph(browser, server.url, variant);
-    if (variants.includes('phone')) await makeStrip(browser);
+    for (const variant of variants) await captureVariant(browser, server.url, variant);
+    if (variants.includes('phone')) await buildReadmeImage(browser);
   } finally {
     await browser.close();
     server.close();

@@ -4,11 +4,15 @@ import { writeBackupHead, writeBackupTail, writeSessionLines } from '../../src/d
 import { toSessionLog } from '../../src/domain/run';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { buildTimeline } from '../../src/domain/timeline';
-import { twoRounds } from './configs';
+import { createTwoRoundConfig } from './configs';
 
-/** The log of a routine played to its end, with a two-minute take if it has a recap. */
-export function sessionOn(localDate, config = twoRounds({ recapOn: false }), changes = {}) {
-  const localTime = changes.localTime ?? '19:00';
+/** The log of `config` run to completion (8.0 min by default), with a 120 s take if `recapOn`. */
+export function createSessionLog(
+  localDate,
+  config = createTwoRoundConfig({ recapOn: false }),
+  overrides = {},
+) {
+  const localTime = overrides.localTime ?? '19:00';
   const startedAt = `${localDate}T${localTime}:00.000Z`;
   const run = {
     id: randomUUID(),
@@ -25,15 +29,15 @@ export function sessionOn(localDate, config = twoRounds({ recapOn: false }), cha
   }));
   const progress = { done, currentMs: 0, takesSec: config.recapOn ? 120 : 0, atMs: null };
   const outcome = { endedAt: startedAt, status: 'completed', rating: null, note: null };
-  return { ...toSessionLog({ run, progress }, outcome), ...changes };
+  return { ...toSessionLog({ run, progress }, outcome), ...overrides };
 }
 
-export function planNamed(name, config = twoRounds()) {
+export function createPlan(name, config = createTwoRoundConfig()) {
   const createdAt = '2026-01-01T00:00:00.000Z';
   return { id: randomUUID(), name, config, createdAt, updatedAt: createdAt };
 }
 
-export function backupText({
+export function serializeBackup({
   config = null,
   planId = null,
   settings = {},

@@ -1,35 +1,39 @@
 import { SAMPLE_RATE, wavHeader } from '../../src/domain/wav';
 
-/** A WAV file whose pitch at each moment is `hertzAt(sec)`, so that a listener can tell the place. */
-export function toneWav(seconds, hertzAt = (_sec) => 220) {
-  const samples = Int16Array.from({ length: seconds * SAMPLE_RATE }, (_, index) => {
+/** A sine WAV whose frequency at `sec` is `getFrequency(sec)`, so a test can infer the position. */
+export function createToneWav(durationSec, getFrequency = (_sec) => 220) {
+  const samples = Int16Array.from({ length: durationSec * SAMPLE_RATE }, (_, index) => {
     const sec = index / SAMPLE_RATE;
-    return 16_000 * Math.sin(2 * Math.PI * hertzAt(sec) * sec);
+    return 16_000 * Math.sin(2 * Math.PI * getFrequency(sec) * sec);
   });
   return Buffer.concat([wavHeader(samples.length), Buffer.from(samples.buffer)]);
 }
 
-/** The index of each sample at which sound begins after at least `gap` samples of quiet. */
-export function onsets(samples, threshold, gap) {
-  const found = [];
-  let lastLoud = -Infinity;
+/** Indices at which the amplitude exceeds `threshold` after more than `minGapSamples` below it. */
+export function findOnsets(samples, threshold, minGapSamples) {
+  const onsetIndices = [];
+  let lastActiveIndex = -Infinity;
   for (let index = 0; index < samples.length; index++) {
     if (samples[index] <= threshold && samples[index] >= -threshold) continue;
-    if (index - lastLoud > gap) found.push(index);
-    lastLoud = index;
+    if (index - lastActiveIndex > minGapSamples) onsetIndices.push(index);
+    lastActiveIndex = index;
   }
-  return found;
+  return onsetIndices;
 }
 
-export const peak = (samples) =>
-  samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+export function measurePeak(samples) {
+  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+}
 
-export const differences = (values) => values.slice(1).map((value, index) => value - values[index]);
+export function computeIntervals(values) {
+  return values.slice(1).map((value, index) => value - values[index]);
+}
 
-/** The frequency of a pure tone, from its zero crossings. */
-export function pitch(samples, rate) {
-  const rising = [...samples.keys()].filter(
+/** The frequency of a sine in Hz, from the median interval between its rising zero crossings. */
+export function measureFrequency(samples, sampleRate) {
+  const crossingIndices = [...samples.keys()].filter(
     (index) => samples[index - 1] < 0 && samples[index] >= 0,
   );
-  return ((rising.length - 1) * rate) / (rising.at(-1) - rising[0]);
+  const periods = computeIntervals(crossingIndices).sort((a, b) => a - b);
+  return sampleRate / periods[Math.floor(periods.length / 2)];
 }

@@ -2,126 +2,215 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createLocale } from '../../../src/i18n/locale';
-import { backupText } from '../../support/history';
+import { serializeBackup } from '../../support/history';
 
-const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+function escapeRegExp(text) {
+  return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+}
 
-/** Works the app as a learner does, by the names of its controls. */
-export async function drive(page, { url, locale = 'en-US' }) {
-  const { t } = createLocale([locale]).i18n;
-  await page.addInitScript({ path: path.join(__dirname, 'probes.js') });
-  // A reload in mid-session stands for a kill, which nobody is asked about.
-  page.on('dialog', (dialog) => dialog.accept());
+/** Page object for the whole app. Controls are located by role and accessible name. */
+export class AppDriver {
+  static async attachToPage(page, baseUrl, locale = 'en-US') {
+    await page.addInitScript({ path: path.join(__dirname, 'probes.js') });
+    // A reload during a session simulates a process kill, so the beforeunload prompt is accepted.
+    page.on('dialog', (dialog) => dialog.accept());
+    return new AppDriver(page, baseUrl, locale);
+  }
 
-  const app = {
-    page,
-    t,
-    dialog: page.getByRole('dialog'),
-    timer: page.getByRole('timer'),
-    /** By its label, whatever it goes on to say about its subject. */
-    button: (label, within = page) =>
-      within.getByRole('button', { name: new RegExp(`^${escaped(label)}(,|$)`) }),
-    group: (name) => page.getByRole('group', { name, exact: true }),
-    heading: (name) => page.getByRole('heading', { name, exact: true }),
-    field: (name, within = page) => within.getByRole('textbox', { name, exact: true }),
-    toggle: (name, within = page) => within.getByRole('switch', { name, exact: true }),
-    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
-    press: (label, within = page) => app.button(label, within).click(),
-    answer: (label) => app.press(label, app.dialog),
-    back: () => app.press(t('common.back')),
+  constructor(page, baseUrl, locale) {
+    this.page = page;
+    this.baseUrl = baseUrl;
+    this.t = createLocale([locale]).i18n.t;
+    this.dialog = page.getByRole('dialog');
+    this.timer = page.getByRole('timer');
+  }
 
-    async open() {
-      await page.goto(url);
-      await app.button(t('home.editSetup')).waitFor();
-    },
+  /** Matches an accessible name that is `label`, or `label` followed by a comma and a subject. */
+  getButton(label, scope = this.page) {
+    return scope.getByRole('button', { name: new RegExp(`^${escapeRegExp(label)}(,|$)`) });
+  }
 
-    /** Presses a button and hands the picker a file. */
-    async pick(label, name, content, within = page) {
-      const chooser = page.waitForEvent('filechooser');
-      await app.press(label, within);
-      await (
-        await chooser
-      ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-    },
+  getGroup(name) {
+    return this.page.getByRole('group', { name, exact: true });
+  }
 
-    /** The file that an action shares. */
-    async shared(action) {
-      const [download] = await Promise.all([page.waitForEvent('download'), action()]);
-      return {
-        name: download.suggestedFilename(),
-        text: await readFile(await download.path(), 'utf8'),
-      };
-    },
+  getHeading(name) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
 
-    async exportCsv(scope) {
-      await app.press(t('csv.export'));
-      return app.shared(() => app.answer(scope));
-    },
+  getImage(name) {
+    return this.page.getByRole('img', { name });
+  }
 
-    /** From Home: gives the app a setup, plans or a history, by restoring a backup. */
-    async load(contents) {
-      await app.press(t('settings.title'));
-      await app.pick(t('backup.restore'), 'backup.jsonl', backupText(contents));
-      await app.answer(t('backup.restore'));
-      await app.heading(t('backup.restored')).waitFor({ timeout: 120_000 });
-      await app.answer(t('common.ok'));
-      await app.back();
-    },
+  getField(name, scope = this.page) {
+    return scope.getByRole('textbox', { name, exact: true });
+  }
 
-    /** From Home: gives the first piece the app's first track. */
-    async addTrack(name, content) {
-      await app.pick(t('home.addAudio'), name, content);
-      await page.getByText(name).waitFor();
-    },
+  getSwitch(name, scope = this.page) {
+    return scope.getByRole('switch', { name, exact: true });
+  }
 
-    async start() {
-      await app.press(t('common.start'));
-      await app.button(t('runner.skip')).waitFor();
-    },
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
 
-    pass: (seconds) => page.clock.fastForward(seconds * 1000),
-    now: () => page.evaluate(() => Date.now()),
-    setVisible: (visible) => page.evaluate((value) => probes.setVisible(value), visible),
+  pressButton(label, scope = this.page) {
+    return this.getButton(label, scope).click();
+  }
 
-    /** From Recap prep. The count-in follows real sound, so the clock runs from here on. */
-    async beginTake() {
-      await page.clock.resume();
-      await app.press(t('common.start'));
-      await app.button(t('recap.stop')).waitFor();
-    },
+  answerDialog(label) {
+    return this.pressButton(label, this.dialog);
+  }
 
-    async film(seconds = 1) {
-      await app.beginTake();
-      await page.waitForTimeout(1000);
-      await app.pass(seconds - 1);
-      await app.press(t('recap.stop'));
-      await app.button(t('recap.keep')).waitFor();
-    },
+  navigateBack() {
+    return this.pressButton(this.t('common.back'));
+  }
 
-    async end() {
-      await app.press(t('runner.end'));
-      await app.answer(t('runner.endConfirm'));
-    },
+  /** Loads the page from scratch. Stored data persists. */
+  async launchApp() {
+    await this.page.goto(this.baseUrl);
+    await this.getButton(this.t('home.editSetup')).waitFor();
+  }
 
-    /** From Home and back: a whole session, with a kept take if `filmSec` is given. */
-    async practise({ filmSec = 0 } = {}) {
-      await app.start();
-      await app.pass(3600);
-      if (filmSec) {
-        await app.film(filmSec);
-        await app.press(t('recap.keep'));
-      }
-      await app.press(t('common.done'));
-    },
+  async pickFile(buttonLabel, fileName, content, scope = this.page) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonLabel, scope),
+    ]);
+    await chooser.setFiles({
+      name: fileName,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
+  }
 
-    spoken: () => page.evaluate(() => probes.spoken.map(({ text }) => text)),
-    sql: (sql, params = []) => page.evaluate((query) => probes.sql(...query), [sql, params]),
-    loggedSeconds: async () =>
-      (await app.sql('select actual_sec from phase_logs order by position')).flat(),
-    mediaFiles: () =>
-      page.evaluate(async () => Array.fromAsync((await probes.mediaFolder()).keys())),
-    loseFile: (name) =>
-      page.evaluate(async (entry) => (await probes.mediaFolder()).removeEntry(entry), name),
-  };
-  return app;
+  /** Presses a button that opens the share sheet, and returns the file that it offers. */
+  async shareFile(buttonLabel, scope = this.page) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: 120_000 }),
+      this.pressButton(buttonLabel, scope),
+    ]);
+    return {
+      name: download.suggestedFilename(),
+      text: await readFile(await download.path(), 'utf8'),
+    };
+  }
+
+  /** Starts on Reports. */
+  async exportCsv(rangeLabel) {
+    await this.pressButton(this.t('csv.export'));
+    return this.shareFile(rangeLabel, this.dialog);
+  }
+
+  /** Starts and ends on Home. */
+  async restoreBackup(backupText) {
+    await this.pressButton(this.t('settings.title'));
+    await this.pickFile(this.t('backup.restore'), 'backup.jsonl', backupText);
+    await this.answerDialog(this.t('backup.restore'));
+    await this.getHeading(this.t('backup.restored')).waitFor({ timeout: 120_000 });
+    await this.answerDialog(this.t('common.ok'));
+    await this.navigateBack();
+  }
+
+  /** Starts and ends on Home. `data` takes the fields of `serializeBackup`. */
+  seedData(data) {
+    return this.restoreBackup(serializeBackup(data));
+  }
+
+  /** Starts and ends on Home. Requires one piece, and an empty track library. */
+  async addReferenceAudio(fileName, content) {
+    await this.pickFile(this.t('home.addAudio'), fileName, content);
+    await this.page.getByText(fileName).waitFor();
+  }
+
+  async startSession() {
+    await this.pressButton(this.t('common.start'));
+    await this.getButton(this.t('runner.skip')).waitFor();
+  }
+
+  async endSession() {
+    await this.pressButton(this.t('runner.end'));
+    await this.answerDialog(this.t('runner.endConfirm'));
+  }
+
+  advanceClock(seconds) {
+    return this.page.clock.fastForward(seconds * 1000);
+  }
+
+  /** Starts on Home, and ends on Recap prep or, if `recapOn` is false, on Summary. */
+  async runAllRounds() {
+    await this.startSession();
+    await this.advanceClock(3600);
+  }
+
+  /** Starts on Recap prep. Resumes the clock, because the count-in follows real playback. */
+  async startTake() {
+    await this.page.clock.resume();
+    await this.pressButton(this.t('common.start'));
+    await this.getButton(this.t('recap.stop')).waitFor();
+  }
+
+  /** Starts on Recap prep, and ends on Recap review. */
+  async recordTake() {
+    await this.startTake();
+    await this.page.waitForTimeout(1000);
+    await this.pressButton(this.t('recap.stop'));
+    await this.getButton(this.t('recap.keep')).waitFor();
+  }
+
+  /** Starts and ends on Home. `withTake` must match the setup's `recapOn`. */
+  async completeSession({ withTake = false } = {}) {
+    await this.runAllRounds();
+    if (withTake) {
+      await this.recordTake();
+      await this.pressButton(this.t('recap.keep'));
+    }
+    await this.pressButton(this.t('common.done'));
+  }
+
+  async backgroundApp(seconds) {
+    await this.page.evaluate(() => probes.setVisibility('hidden'));
+    await this.advanceClock(seconds);
+    await this.page.evaluate(() => probes.setVisibility('visible'));
+  }
+
+  /** Simulates "Open with", which the browser entry implements as a file drop. */
+  openExternalFile(fileName, text) {
+    return this.page.evaluate(
+      (file) => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File([file.text], file.fileName));
+        dispatchEvent(new DragEvent('drop', { dataTransfer }));
+      },
+      { fileName, text },
+    );
+  }
+
+  getSpokenTexts() {
+    return this.page.evaluate(() => probes.utterances.map(({ text }) => text));
+  }
+
+  executeSql(sql, params = []) {
+    return this.page.evaluate((query) => probes.executeSql(query.sql, query.params), {
+      sql,
+      params,
+    });
+  }
+
+  async getLoggedSeconds() {
+    return (await this.executeSql('select actual_sec from phase_logs order by position')).flat();
+  }
+
+  listMediaFiles() {
+    return this.page.evaluate(async () =>
+      Array.fromAsync((await probes.getMediaDirectory()).keys()),
+    );
+  }
+
+  deleteMediaFile(fileName) {
+    return this.page.evaluate(
+      async (name) => (await probes.getMediaDirectory()).removeEntry(name),
+      fileName,
+    );
+  }
 }

@@ -1,18 +1,21 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const folders = process.env.PATH.split(path.delimiter);
-  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  const found = process.env.CHROMIUM ?? onPath.find((file) => existsSync(file));
-  if (!found)
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM ?? candidates.find((file) => existsSync(file));
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its executable.');
-  return found;
+  }
+  return executablePath;
 }
 
-export const LAUNCH = {
+export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--use-fake-device-for-media-stream',
@@ -21,7 +24,7 @@ export const LAUNCH = {
   ],
 };
 
-export const PHONE = {
+export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   locale: 'en-US',

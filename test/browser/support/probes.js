@@ -1,78 +1,95 @@
-// Runs in the page before the app. It listens to what the app says and plays, and reaches its database.
+// Injected before the app loads. Records its speech and audio output, and exposes its storage.
 
-const probes = (globalThis.probes = { spoken: [], played: [], blocks: [] });
+const probes = { utterances: [], playbackStarts: [] };
+globalThis.probes = probes;
 
-// Headless Chromium has no voices, so this one takes note of the words and is done at once.
+// Headless Chromium has no voices, so each utterance is recorded and completes immediately.
 speechSynthesis.speak = (utterance) => {
-  probes.spoken.push({ text: utterance.text, lang: utterance.lang, atMs: Date.now() });
-  queueMicrotask(() =>
-    ['start', 'end'].forEach((type) => utterance.dispatchEvent(new Event(type))),
-  );
+  probes.utterances.push({ text: utterance.text, lang: utterance.lang, atMs: Date.now() });
+  queueMicrotask(() => {
+    utterance.dispatchEvent(new Event('start'));
+    utterance.dispatchEvent(new Event('end'));
+  });
 };
 
-const TAP = `registerProcessor('tap', class extends AudioWorkletProcessor {
-  block = new Float32Array(2048);
-  filled = 0;
+const BLOCK_SIZE = 2048;
+const CAPTURE_WORKLET = `registerProcessor('capture', class extends AudioWorkletProcessor {
+  block = new Float32Array(${BLOCK_SIZE});
+  offset = 0;
   process([[input]]) {
-    if (input) this.block.set(input, this.filled);
-    this.filled = (this.filled + 128) % this.block.length;
-    if (this.filled === 0) this.port.postMessage(this.block.slice()), this.block.fill(0);
+    if (input) this.block.set(input, this.offset);
+    this.offset = (this.offset + 128) % this.block.length;
+    if (this.offset === 0) {
+      this.port.postMessage(this.block.slice());
+      this.block.fill(0);
+    }
     return true;
   }
 })`;
 
-/** From here on, every audio element plays through a tap that copies its samples on the audio thread. */
-probes.openEars = async (sampleRate) => {
+const capturedBlocks = [];
+let captureNode;
+
+/** Samples are copied on the audio thread, so a stalled main thread loses none. */
+probes.startAudioCapture = async (sampleRate) => {
   const context = new AudioContext({ sampleRate });
-  await context.audioWorklet.addModule(
-    URL.createObjectURL(new Blob([TAP], { type: 'text/javascript' })),
-  );
-  probes.tap = new AudioWorkletNode(context, 'tap');
-  probes.tap.port.onmessage = ({ data }) => probes.blocks.push(data);
-  probes.tap.connect(context.destination);
+  const workletUrl = URL.createObjectURL(new Blob([CAPTURE_WORKLET], { type: 'text/javascript' }));
+  await context.audioWorklet.addModule(workletUrl);
+  captureNode = new AudioWorkletNode(context, 'capture');
+  captureNode.port.onmessage = ({ data }) => capturedBlocks.push(data);
+  captureNode.connect(context.destination);
 };
 
-/** The samples since the last call, as base64. */
-probes.drain = async () => {
-  const bytes = new Uint8Array(await new Blob(probes.blocks.splice(0)).arrayBuffer());
+probes.getCapturedSec = () => (capturedBlocks.length * BLOCK_SIZE) / captureNode.context.sampleRate;
+
+/** Returns the buffered Float32 samples as base64, and clears the buffer. */
+probes.drainSamples = async () => {
+  const bytes = new Uint8Array(await new Blob(capturedBlocks.splice(0)).arrayBuffer());
   return bytes.toBase64();
 };
 
-const tapped = new WeakSet();
+const connectedElements = new WeakSet();
 const { play } = HTMLMediaElement.prototype;
 HTMLAudioElement.prototype.play = function () {
-  if (probes.tap && !tapped.has(this))
-    probes.tap.context.createMediaElementSource(this).connect(probes.tap);
-  tapped.add(this);
-  const note = () => probes.played.push({ durationSec: this.duration, atMs: Date.now() });
-  this.addEventListener('playing', note, { once: true });
+  if (captureNode && !connectedElements.has(this)) {
+    captureNode.context.createMediaElementSource(this).connect(captureNode);
+    connectedElements.add(this);
+  }
+  const recordStart = () =>
+    probes.playbackStarts.push({ durationSec: this.duration, atMs: Date.now() });
+  this.addEventListener('playing', recordStart, { once: true });
   return play.call(this);
 };
 
+// Queries go to the app's own SQLite worker, with negative ids that cannot collide with the app's.
 const { postMessage } = Worker.prototype;
-let lastId = 0;
+let sqliteConnection;
+let lastQueryId = 0;
+
 Worker.prototype.postMessage = function (message) {
-  const dbId = message.payload?.dbId;
-  probes.sql = (sql, bind) =>
-    new Promise((resolve, reject) => {
-      const id = --lastId;
-      this.addEventListener('message', ({ data }) => {
-        if (data.id !== id) return;
-        if (data.error) reject(new Error(data.error.message));
-        else resolve(data.result.resultRows);
-      });
-      postMessage.call(this, { id, type: 'exec', payload: { dbId, sql, bind, rowMode: 'array' } });
-    });
+  sqliteConnection = { worker: this, dbId: message.payload?.dbId };
   postMessage.call(this, message);
 };
 
-probes.setVisible = (visible) => {
+probes.executeSql = (sql, bind) =>
+  new Promise((resolve, reject) => {
+    const { worker, dbId } = sqliteConnection;
+    const id = --lastQueryId;
+    worker.addEventListener('message', ({ data }) => {
+      if (data.id !== id) return;
+      if (data.error) reject(new Error(data.error.message));
+      else resolve(data.result.resultRows);
+    });
+    postMessage.call(worker, { id, type: 'exec', payload: { dbId, sql, bind, rowMode: 'array' } });
+  });
+
+probes.setVisibility = (visibilityState) => {
   Object.defineProperty(document, 'visibilityState', {
-    value: visible ? 'visible' : 'hidden',
+    value: visibilityState,
     configurable: true,
   });
   document.dispatchEvent(new Event('visibilitychange'));
 };
 
-probes.mediaFolder = async () =>
+probes.getMediaDirectory = async () =>
   (await navigator.storage.getDirectory()).getDirectoryHandle('media', { create: true });
