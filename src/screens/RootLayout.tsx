@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost } from '../shell/DialogHost';
 import { ToastHost } from '../shell/ToastHost';
@@ -12,21 +13,26 @@ import { launchHandover } from './session/launch';
 export function RootLayout(): ReactNode {
   const { ground } = usePalette();
   return (
-    <DialogHost>
-      <ToastHost>
-        <launchHandover.Provider>
-          <importHandover.Provider>
-            <StatusBar style="auto" />
-            <Stack
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }}
-            >
-              <Stack.Screen name="index" />
-              <Stack.Screen name="session" options={{ animation: 'fade', gestureEnabled: false }} />
-            </Stack>
-            <OpenedFiles />
-          </importHandover.Provider>
-        </launchHandover.Provider>
-      </ToastHost>
-    </DialogHost>
+    <SafeAreaProvider>
+      <DialogHost>
+        <ToastHost>
+          <launchHandover.Provider>
+            <importHandover.Provider>
+              <StatusBar style="auto" />
+              <Stack
+                screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }}
+              >
+                <Stack.Screen name="index" />
+                <Stack.Screen
+                  name="session"
+                  options={{ animation: 'fade', gestureEnabled: false }}
+                />
+              </Stack>
+              <OpenedFiles />
+            </importHandover.Provider>
+          </launchHandover.Provider>
+        </ToastHost>
+      </DialogHost>
+    </SafeAreaProvider>
   );
 }

@@ -20,7 +20,7 @@ export function PhaseLine({ kind, name, detail, amount }: PhaseLineProps): React
       <Column gap="none" fill>
         <Text variant="label">{name}</Text>
         {!!detail && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" numberOfLines={3}>
             {detail}
           </Text>
         )}

@@ -55,5 +55,5 @@ const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

@@ -15,8 +15,8 @@ export interface Palette {
   danger: string;
   /** Marks and icons on a surface. */
   phase: Record<PhaseKind, string>;
-  /** A whole screen, under light text. */
-  stage: Record<PhaseKind, string>;
+  /** Full-screen backgrounds of a running session, for light text. */
+  stage: Record<PhaseKind | 'paused', string>;
   /** For phase names beyond the first of each kind. */
   chart: readonly string[];
 }
@@ -36,7 +36,13 @@ export const LIGHT: Palette = {
   brass: '#85560F',
   danger: '#A82A1C',
   phase: { warmup: '#B86E12', listen: '#2C659C', practice: '#267556', recap: '#A5364E' },
-  stage: { warmup: '#8F5008', listen: '#1F5183', practice: '#1A6045', recap: '#86283D' },
+  stage: {
+    warmup: '#8F5008',
+    listen: '#1F5183',
+    practice: '#1A6045',
+    recap: '#86283D',
+    paused: '#4A4237',
+  },
   chart: [
     '#6F52A3',
     '#1C8794',
@@ -62,7 +68,13 @@ export const DARK: Palette = {
   brass: '#DDAE5C',
   danger: '#F59585',
   phase: { warmup: '#E3A548', listen: '#7CB0E4', practice: '#68C49B', recap: '#EA8499' },
-  stage: { warmup: '#573106', listen: '#13314F', practice: '#103B2B', recap: '#521825' },
+  stage: {
+    warmup: '#573106',
+    listen: '#13314F',
+    practice: '#103B2B',
+    recap: '#521825',
+    paused: '#2B261F',
+  },
   chart: [
     '#B39AE6',
     '#56C2CF',

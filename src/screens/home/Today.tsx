@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   today: { paddingVertical: space.sm },
   minutes: { fontSize: 32, lineHeight: 38 },
   week: { maxWidth: 260, justifyContent: 'space-between' },
-  day: { width: 16, height: 16, borderWidth: 1.5, borderRadius: radius.round },
+  day: { width: 14, height: 14, borderWidth: 1.5, borderRadius: radius.round },
   current: { textDecorationLine: 'underline' },
 });

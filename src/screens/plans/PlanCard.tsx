@@ -73,12 +73,12 @@ export const PlanCard = memo(function PlanCard({
           )}
         </View>
       ))}
-      <Row gap="sm" wrap>
+      <Row gap="sm">
         <Button
           label={importChanges ? t('import.applyNow') : t('plans.apply')}
           about={plan.name}
           kind={importChanges ? 'primary' : 'secondary'}
-          grow
+          style={styles.applyButton}
           onPress={apply}
         />
         <Button label={t('plans.export')} about={plan.name} icon="share" iconOnly onPress={share} />
@@ -89,6 +89,7 @@ export const PlanCard = memo(function PlanCard({
 });
 
 const styles = StyleSheet.create({
+  applyButton: { flex: 1, paddingHorizontal: space.sm },
   prompt: { marginVertical: -space.sm },
   hint: { marginTop: -space.sm, marginBottom: space.sm, marginStart: 28 },
 });

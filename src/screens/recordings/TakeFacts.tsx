@@ -12,7 +12,7 @@ export function TakeFacts({ take }: { take: ListedRecording }): ReactNode {
   const { format } = useServices();
   return (
     <>
-      <Text>{factLine(...take.pieces.map(({ phaseName }) => phaseName))}</Text>
+      <Text numberOfLines={2}>{factLine(...take.pieces.map(({ phaseName }) => phaseName))}</Text>
       <Text variant="caption" tone="muted">
         {factLine(
           take.medium === 'audio' && t('takes.audioOnly'),

@@ -23,7 +23,7 @@ export function Centerpiece({ children }: { children: ReactNode }): ReactNode {
 /** The size of digits that can be read from a metre away, as large as the screen allows. */
 export function useDigitSize(): number {
   const { width, height } = useSafeAreaFrame();
-  return Math.round(clamp(Math.min(width * 0.33, height * 0.3), { min: 96, max: 220 }));
+  return Math.round(clamp(Math.min(width * 0.32, height * 0.3), { min: 96, max: 220 }));
 }
 
 export function BigDigits({ children }: { children: string | number }): ReactNode {
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
-  digits: { flexShrink: 0, fontWeight: '300', letterSpacing: -2 },
+  digits: { flexShrink: 0, fontWeight: '500', letterSpacing: -2 },
 });

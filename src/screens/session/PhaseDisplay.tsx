@@ -15,6 +15,9 @@ import { BeatDots } from './BeatDots';
 import { BigDigits, useDigitSize } from './Centerpiece';
 import { useSession } from './sessionActor';
 
+/** Longer phase names use a smaller font, which leaves room for the countdown. */
+const MAX_TITLE_LENGTH = 20;
+
 /** The one part of the runner that redraws each second, with the progress bar's filling. */
 function Countdown(): ReactNode {
   return (
@@ -55,7 +58,7 @@ export function PhaseDisplay({ phase, paused }: { phase: Phase; paused: boolean 
           </Heading>
         </Row>
         {name !== word && (
-          <Text variant="title" centered>
+          <Text variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} centered>
             {name}
           </Text>
         )}

@@ -3,9 +3,8 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { PhaseKind } from '../../domain/timeline';
 import { Button } from '../../ui/Button';
-import { onStage, SCRIM } from '../../ui/palettes';
+import { onStage, type Palette, SCRIM } from '../../ui/palettes';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { PaletteContext, usePalette } from '../../ui/theme';
@@ -17,7 +16,7 @@ export interface SessionViewProps {
 }
 
 interface StageProps extends SessionViewProps {
-  kind: PhaseKind;
+  kind: keyof Palette['stage'];
   /** The camera's picture. Whatever is drawn over it gets a darker backing. */
   backdrop?: ReactNode;
   /** Beside End. */

@@ -23,7 +23,7 @@ export function TrackLine({
   return (
     <Row gap="xs">
       <Column gap="none" fill>
-        <Text>{track.fileName}</Text>
+        <Text numberOfLines={3}>{track.fileName}</Text>
         <Text variant="caption" tone="muted">
           {clockText(track.durationSec)}
         </Text>
