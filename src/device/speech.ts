@@ -5,7 +5,7 @@ export interface Voice {
 }
 
 /** An engine may call none of these. */
-export interface SpeechEvents {
+interface SpeechEvents {
   onStart: () => void;
   onDone: () => void;
   onError: () => void;

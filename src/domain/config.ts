@@ -108,7 +108,3 @@ export function defaultConfig(names: DefaultNames): Config {
     voiceOn: true,
   };
 }
-
-export function withPiece(config: Config, piece: PieceSetup): Config {
-  return { ...config, pieces: config.pieces.map((old) => (old.slot === piece.slot ? piece : old)) };
-}

@@ -6,10 +6,7 @@ import type { PhaseLog, Session, SessionLog } from './sessionLog';
 import { buildTimeline, type Phase } from './timeline';
 
 /** Everything that Start freezes, so that later edits never reach a session. */
-export interface Run extends Pick<
-  Session,
-  'id' | 'startedAt' | 'localDate' | 'localTime' | 'planName'
-> {
+interface Run extends Pick<Session, 'id' | 'startedAt' | 'localDate' | 'localTime' | 'planName'> {
   config: Config;
   tracks: readonly AudioRef[];
 }
@@ -36,7 +33,7 @@ function rowOf(phase: Phase, actualSec: number, skipped: boolean): PhaseLog {
 }
 
 /** A row for each phase reached. The recap has one only once something was recorded. */
-export function phaseLogs({ run, progress }: Checkpoint): PhaseLog[] {
+function buildPhaseLogs({ run, progress }: Checkpoint): PhaseLog[] {
   const current = { actualSec: progress.takesSec + currentSec(progress), skipped: false };
   return buildTimeline(run.config, run.tracks)
     .slice(0, progress.done.length + 1)
@@ -51,7 +48,7 @@ export function toSessionLog(checkpoint: Checkpoint, outcome: Outcome): SessionL
   const { config, tracks, ...start } = checkpoint.run;
   const labelOf = (piece: PieceSetup | undefined): string | null =>
     piece ? (trackOf(piece, tracks)?.fileName ?? piece.phaseName) : null;
-  const phases = phaseLogs(checkpoint);
+  const phases = buildPhaseLogs(checkpoint);
   return {
     ...start,
     ...outcome,

@@ -18,7 +18,7 @@ export interface SessionInput extends Launch {
 }
 
 /** A click that is sounding, for the screen to follow. */
-export interface Metronome {
+interface Metronome {
   meter: Meter;
   positionSec: () => number;
 }

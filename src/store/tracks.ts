@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm/sql';
 
 import type { TempFile } from '../device/files';
 import { type Attached, attachTrack, type AudioRef } from '../domain/audioRef';
-import { type Config, type PieceSetup, withPiece } from '../domain/config';
+import type { Config, PieceSetup } from '../domain/config';
 import { extensionOf, nameKey } from '../domain/names';
 import type { Db } from './db';
 import { deleteWithFiles, keepFile } from './mediaFiles';
@@ -71,32 +71,47 @@ export function deleteTrack(store: Store, audioId: string): Promise<void> {
   });
 }
 
+/** Attaches `track` to the piece of `config` that has the slot, hint and `audioId` of `target`. */
+function attachToMatchingPiece(config: Config, target: PieceSetup, track: AudioRef): Config {
+  const pieces = config.pieces.map((piece) => {
+    const isMatch =
+      piece.slot === target.slot &&
+      piece.audioFileName === target.audioFileName &&
+      piece.audioId === target.audioId;
+    return isMatch ? attachTrack(piece, track).piece : piece;
+  });
+  return { ...config, pieces };
+}
+
+async function writeAudioHint(db: Db, hint: string, audioId: string): Promise<void> {
+  await db
+    .insert(audioHints)
+    .values({ hintKey: nameKey(hint), audioId })
+    .onConflictDoUpdate({ target: audioHints.hintKey, set: { audioId } });
+}
+
 /**
- * Gives a piece the audio that it lacks, in a plan or, with no `planId`, in the setup. The choice is
- * remembered for the piece's hint, so that the next plan to name that file finds it.
+ * Attaches `track` to a piece without audio, in the plan `planId` or, if that is null, in the setup.
+ * The setup and the plan that it was applied from are updated together. The piece's hint is mapped
+ * to `track`, so that later plans with the same hint resolve to it.
  */
 export function supplyAudio(
   store: Store,
   { planId, piece }: { planId: string | null; piece: PieceSetup },
   track: AudioRef,
 ): Promise<Attached> {
-  const attached = attachTrack(piece, track);
   return store.write(async (db) => {
-    if (piece.audioFileName !== null) {
-      await db
-        .insert(audioHints)
-        .values({ hintKey: nameKey(piece.audioFileName), audioId: track.id })
-        .onConflictDoUpdate({ target: audioHints.hintKey, set: { audioId: track.id } });
+    if (piece.audioFileName !== null) await writeAudioHint(db, piece.audioFileName, track.id);
+
+    const setup = (await readSavedSetup(db)) ?? { config: store.defaultConfig, planId: null };
+    const targetPlanId = planId ?? setup.planId;
+    if (targetPlanId === setup.planId) {
+      await writeSetup(db, attachToMatchingPiece(setup.config, piece, track), setup.planId);
     }
-    if (planId === null) {
-      const setup = await readSavedSetup(db);
-      const config = withPiece(setup?.config ?? store.defaultConfig, attached.piece);
-      // Supplying the file that a plan asked for is not an edit; adding audio of one's own is.
-      await writeSetup(db, config, piece.audioFileName === null ? null : (setup?.planId ?? null));
-    } else {
-      const plan = await readPlan(db, planId);
-      if (plan) await writePlan(db, { ...plan, config: withPiece(plan.config, attached.piece) });
+    const plan = targetPlanId === null ? undefined : await readPlan(db, targetPlanId);
+    if (plan) {
+      await writePlan(db, { ...plan, config: attachToMatchingPiece(plan.config, piece, track) });
     }
-    return attached;
+    return attachTrack(piece, track);
   });
 }

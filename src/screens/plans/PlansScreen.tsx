@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,7 @@ export function PlansScreen(): ReactNode {
   const stored = useStored(['around plans', arrival?.planId], () =>
     store.read(async (db) => ({
       tracks: await readTracks(db),
-      inUseId: (await readSavedSetup(db))?.planId,
+      setup: await readSavedSetup(db),
       arrived: arrival && (await readPlan(db, arrival.planId)),
     })),
   );
@@ -59,7 +60,7 @@ export function PlansScreen(): ReactNode {
             <PlanCard
               plan={plan}
               tracks={stored.tracks}
-              inUse={plan.id === stored.inUseId}
+              inUse={plan.id === stored.setup?.planId && dequal(plan.config, stored.setup.config)}
               importChanges={plan.id === arrival?.planId ? arrival.changes : undefined}
             />
           )
