@@ -96,7 +96,9 @@ const config: ExpoConfig = {
       'expo-camera',
       { cameraPermission: words.en.camera, microphonePermission, barcodeScannerEnabled: false },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(words), supportsRTL: false }],
+    ['expo-dev-client', { addGeneratedScheme: development }],
+    // On Android, supportedLocales strips every other locale, including those that have only cues.
+    ['expo-localization', { supportedLocales: { ios: Object.keys(words) }, supportsRTL: false }],
     [
       'expo-splash-screen',
       {
@@ -107,6 +109,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withOptionalHardware',
+    './plugins/withoutDocumentScanner',
   ],
 };
 
