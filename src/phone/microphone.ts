@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 
 import type { Recorder } from '../device/capture';
 import type { TempFile } from '../device/files';
-import { giveUpAfter } from './patience';
+import { setForegroundTimeout } from './foregroundTimeout';
 import { recordedFile, temp } from './tempFiles';
 
-const FINISH_WITHIN_SEC = 5;
+const STOP_TIMEOUT_SEC = 5;
 
 export async function openMicrophone(): Promise<Recorder | null> {
   // The native constructor takes one platform's options, flattened.
@@ -28,22 +28,22 @@ export async function openMicrophone(): Promise<Recorder | null> {
     medium: 'audio',
 
     record({ maxSec, onStart }) {
-      let stopWaiting: (() => void) | undefined;
-      let over = false;
+      let cancelTimeout: (() => void) | undefined;
+      let isResolved = false;
       let resolveFile: (file: TempFile | null) => void;
       const file = new Promise<TempFile | null>((resolve) => (resolveFile = resolve));
 
       const events = native.addListener(
         'recordingStatusUpdate',
         ({ isFinished, hasError, url }) => {
-          if (isFinished || hasError) settle(url);
+          if (isFinished || hasError) resolveTake(url);
         },
       );
 
-      function settle(uri?: string | null): void {
-        if (over) return;
-        over = true;
-        stopWaiting?.();
+      function resolveTake(uri?: string | null): void {
+        if (isResolved) return;
+        isResolved = true;
+        cancelTimeout?.();
         events.remove();
         const recorded = recordedFile(uri);
         if (recorded) unusedUri = null;
@@ -54,15 +54,15 @@ export async function openMicrophone(): Promise<Recorder | null> {
         native.record({ forDuration: maxSec });
         onStart();
       } catch {
-        settle();
+        resolveTake();
       }
 
       return {
         file,
         stop() {
-          if (over || stopWaiting) return;
-          stopWaiting = giveUpAfter(FINISH_WITHIN_SEC, settle);
-          native.stop().catch(() => settle());
+          if (isResolved || cancelTimeout) return;
+          cancelTimeout = setForegroundTimeout(STOP_TIMEOUT_SEC, resolveTake);
+          native.stop().catch(() => resolveTake());
         },
       };
     },

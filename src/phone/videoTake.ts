@@ -4,11 +4,11 @@ import { Platform } from 'react-native';
 
 import type { Take, TakeOptions } from '../device/capture';
 import type { TempFile } from '../device/files';
-import { giveUpAfter } from './patience';
+import { setForegroundTimeout } from './foregroundTimeout';
 import { deleteQuietly, recordedFile } from './tempFiles';
 
-const START_WITHIN_SEC = 5;
-const FINISH_WITHIN_SEC = 10;
+const START_TIMEOUT_SEC = 5;
+const STOP_TIMEOUT_SEC = 10;
 
 export interface VideoTake extends Take {
   /** For the camera's progress events, the first of which is the only sign of a real start. */
@@ -16,20 +16,20 @@ export interface VideoTake extends Take {
 }
 
 export function recordVideo(camera: CameraView, { maxSec, onStart }: TakeOptions): VideoTake {
-  let stage: 'starting' | 'recording' | 'stopping' | 'over' = 'starting';
-  let stopWanted = false;
+  let state: 'starting' | 'recording' | 'stopping' | 'finished' = 'starting';
+  let isStopRequested = false;
   let resolveFile: (file: TempFile | null) => void;
   const file = new Promise<TempFile | null>((resolve) => (resolveFile = resolve));
 
-  let stopWaiting = giveUpAfter(START_WITHIN_SEC, () => {
+  let cancelTimeout = setForegroundTimeout(START_TIMEOUT_SEC, () => {
     camera.stopRecording();
-    settle();
+    resolveTake();
   });
 
-  function settle(uri?: string): void {
-    if (stage === 'over') return;
-    stage = 'over';
-    stopWaiting();
+  function resolveTake(uri?: string): void {
+    if (state === 'finished') return;
+    state = 'finished';
+    cancelTimeout();
     const recorded = recordedFile(uri);
     // A full disk can leave part of a take behind, under a name that nobody is told.
     if (!recorded) deleteQuietly(new Directory(Paths.cache, 'Camera'));
@@ -38,10 +38,10 @@ export function recordVideo(camera: CameraView, { maxSec, onStart }: TakeOptions
 
   // A stop before the real start is lost on iOS and fails on Android, so it is held until then.
   function stop(): void {
-    stopWanted = true;
-    if (stage !== 'recording') return;
-    stage = 'stopping';
-    stopWaiting = giveUpAfter(FINISH_WITHIN_SEC, settle);
+    isStopRequested = true;
+    if (state !== 'recording') return;
+    state = 'stopping';
+    cancelTimeout = setForegroundTimeout(STOP_TIMEOUT_SEC, resolveTake);
     camera.stopRecording();
   }
 
@@ -53,19 +53,19 @@ export function recordVideo(camera: CameraView, { maxSec, onStart }: TakeOptions
       ...(Platform.OS === 'ios' && { codec: 'avc1' }),
     })
     .then(
-      (result) => settle(result?.uri),
-      () => settle(),
+      (result) => resolveTake(result?.uri),
+      () => resolveTake(),
     );
 
   return {
     file,
     stop,
     onProgress() {
-      if (stage !== 'starting') return;
-      stage = 'recording';
-      stopWaiting();
+      if (state !== 'starting') return;
+      state = 'recording';
+      cancelTimeout();
       onStart();
-      if (stopWanted) stop();
+      if (isStopRequested) stop();
     },
   };
 }

@@ -9,7 +9,12 @@ import { IS_IOS, SharedObject } from './system';
 export const microphone = {};
 
 export function resetMicrophone() {
-  Object.assign(microphone, { recorders: [], isAvailable: true, emitsFinishEvent: true });
+  Object.assign(microphone, {
+    recorders: [],
+    isAvailable: true,
+    writesData: true,
+    emitsFinishEvent: true,
+  });
 }
 
 export const RecordingPresets = {
@@ -46,7 +51,8 @@ class AudioRecorder extends SharedObject {
     this.assertNotReleased();
     clearTimeout(this.limitTimer);
     const durationSec = (performance.now() - this.startedAtMs) / 1000;
-    disk.files.set(this.uri, Buffer.from(wavHeader(toSamples(durationSec))));
+    if (microphone.writesData)
+      disk.files.set(this.uri, Buffer.from(wavHeader(toSamples(durationSec))));
     if (microphone.emitsFinishEvent) {
       this.emitter.emit('recordingStatusUpdate', { isFinished: true, url: this.uri });
     }

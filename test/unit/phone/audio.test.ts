@@ -96,6 +96,28 @@ describe('a player', () => {
     expect(onInterrupted).toHaveBeenCalledTimes(1);
   });
 
+  test('does not report a pause shorter than its polling interval', async () => {
+    const onInterrupted = jest.fn();
+    await startPlayer({ onInterrupted });
+    const [nativePlayer] = playback.players;
+    await advanceTime(0.2);
+    nativePlayer.pauseBySystem(false);
+    await advanceTime(0.2);
+    nativePlayer.play();
+    await advanceTime(5);
+    expect(onInterrupted).not.toHaveBeenCalled();
+  });
+
+  test('does not report buffering as an interruption', async () => {
+    const onInterrupted = jest.fn();
+    await startPlayer({ onInterrupted });
+    const [nativePlayer] = playback.players;
+    nativePlayer.currentStatus.isBuffering = true;
+    nativePlayer.pauseBySystem(false);
+    await advanceTime(5);
+    expect(onInterrupted).not.toHaveBeenCalled();
+  });
+
   test('does not report its own pause as an interruption', async () => {
     const onInterrupted = jest.fn();
     (await startPlayer({ onInterrupted })).pause();

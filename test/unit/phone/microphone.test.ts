@@ -40,3 +40,10 @@ test('a stop times out when no finish event arrives', async () => {
   take.stop();
   expect(await resolveWithin(6, take.file)).toBeNull();
 });
+
+test('an empty file is not a take', async () => {
+  microphone.writesData = false;
+  const take = (await openMicrophone()).record(TAKE_OPTIONS);
+  take.stop();
+  expect(await take.file).toBeNull();
+});
