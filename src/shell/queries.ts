@@ -1,5 +1,6 @@
 import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useId } from 'react';
 
 import type { Db } from '../store/db';
 import type { Page, Store } from '../store/store';
@@ -21,14 +22,19 @@ export function useStored<Data>(
   }).data;
 }
 
-/** Data as it is when the screen opens, for a form to start from. */
+/** Runs `load` once per mount. Later writes do not refresh the result, so a form can start from it. */
 export function useStoredOnce<Data>(
   queryKey: QueryKey,
   load: (store: Store) => Promise<Data>,
 ): Data | undefined {
   const { store } = useServices();
-  return useQuery<Data>({ queryKey, queryFn: () => load(store), staleTime: 'static', gcTime: 0 })
-    .data;
+  const mountId = useId();
+  return useQuery<Data>({
+    queryKey: [...queryKey, mountId],
+    queryFn: () => load(store),
+    staleTime: 'static',
+    gcTime: 0,
+  }).data;
 }
 
 export interface StoredList<Item> {
