@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './ignoreAbortedPlayback';
 
 import { registerRootComponent } from 'expo';
 

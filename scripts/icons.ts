@@ -28,7 +28,6 @@ const PICTURES = {
   'assets/icon-foreground.png': [1024, { ...onInk, scale: 0.66 }],
   'assets/splash-light.png': [768, { body: LIGHT.ink, accent: LIGHT.brass, scale: 0.78 }],
   'assets/splash-dark.png': [768, { ...onInk, scale: 0.78 }],
-  'dev/public/favicon.png': [64, { ...onInk, ground: LIGHT.ink }],
 };
 
 async function main() {

@@ -5,7 +5,10 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="/favicon.png" />
+    <link
+      rel="icon"
+      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='-32 -34 64 64' style='background:%23261E14' fill='none' stroke-width='5' stroke-linejoin='round'%3E%3Cpath d='M-5-24h10l12 44h-34z' stroke='%23F5EFE3'/%3E%3Cpath d='M0 11L19-20' stroke='%23DDAE5C'/%3E%3C/svg%3E"
+    />
     <style>
       html,
       body,
