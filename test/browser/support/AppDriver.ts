@@ -123,6 +123,19 @@ export class AppDriver {
     await this.page.getByText(fileName).waitFor();
   }
 
+  /** Starts on Setup or Plans. */
+  async saveAsPlan(name) {
+    await this.pressButton(this.t('plans.saveAs'));
+    await this.getField(this.t('field.name')).fill(name);
+    await this.answerDialog(this.t('common.save'));
+  }
+
+  /** Starts on Home, and ends on Session detail. */
+  async openLatestSession() {
+    await this.pressButton(this.t('reports.title'));
+    await this.getGroup(this.t('reports.sessions')).getByRole('button').first().click();
+  }
+
   async startSession() {
     await this.pressButton(this.t('common.start'));
     await this.getButton(this.t('runner.skip')).waitFor();
@@ -135,6 +148,14 @@ export class AppDriver {
 
   advanceClock(seconds) {
     return this.page.clock.fastForward(seconds * 1000);
+  }
+
+  /** Starts and ends on Home. The session ends early, after `seconds`. */
+  async runPartialSession(seconds) {
+    await this.startSession();
+    await this.advanceClock(seconds);
+    await this.endSession();
+    await this.pressButton(this.t('common.done'));
   }
 
   /** Starts on Home, and ends on Recap prep or, if `recapOn` is false, on Summary. */
@@ -190,7 +211,12 @@ export class AppDriver {
     return this.page.evaluate(() => probes.utterances.map(({ text }) => text));
   }
 
-  executeSql(sql, params = []) {
+  waitForPendingWrites() {
+    return this.page.evaluate(() => probes.waitForIdleDatabase());
+  }
+
+  async executeSql(sql, params = []) {
+    await this.waitForPendingWrites();
     return this.page.evaluate((query) => probes.executeSql(query.sql, query.params), {
       sql,
       params,

@@ -61,12 +61,20 @@ HTMLAudioElement.prototype.play = function () {
   return play.call(this);
 };
 
+const { start } = MediaRecorder.prototype;
+MediaRecorder.prototype.start = function () {
+  if (captureNode) probes.recorderStartSec = probes.getCapturedSec();
+  start.call(this);
+};
+
 // Queries go to the app's own SQLite worker, with negative ids that cannot collide with the app's.
 const { postMessage } = Worker.prototype;
 let sqliteConnection;
+let appQueryCount = 0;
 let lastQueryId = 0;
 
 Worker.prototype.postMessage = function (message) {
+  appQueryCount++;
   sqliteConnection = { worker: this, dbId: message.payload?.dbId };
   postMessage.call(this, message);
 };
@@ -82,6 +90,15 @@ probes.executeSql = (sql, bind) =>
     });
     postMessage.call(worker, { id, type: 'exec', payload: { dbId, sql, bind, rowMode: 'array' } });
   });
+
+/** Resolves after a round trip to the worker during which the app sent no query. */
+probes.waitForIdleDatabase = async () => {
+  let previousCount;
+  do {
+    previousCount = appQueryCount;
+    await probes.executeSql('select 1', []);
+  } while (appQueryCount !== previousCount);
+};
 
 probes.setVisibility = (visibilityState) => {
   Object.defineProperty(document, 'visibilityState', {
