@@ -25,10 +25,10 @@ export function freeName(name: string, takenKeys: ReadonlySet<string>): string {
   return candidate;
 }
 
-/** Makes a name acceptable to the file systems of phones, Macs and Windows. */
+/** Replaces what iOS, Android or Windows rejects in `name`. Brackets break Android's file URIs. */
 export function safeFileName(name: string): string {
   return name
-    .replace(/[\\/:*?"<>|\p{Cc}]/gu, '-')
+    .replace(/[\\/:*?"<>|[\]\p{Cc}]/gu, '-')
     .replace(/^\.+/, (dots) => '_'.repeat(dots.length))
     .replace(/^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$1_');
 }

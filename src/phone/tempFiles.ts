@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { TempFile, TempFiles } from '../device/files';
+import type { Bytes, TempFile, TempFiles } from '../device/files';
 
-const OWN_FOLDER = 'rendered';
+const OUTPUT_DIRECTORY = 'rendered';
 /** Ours, then those of expo-camera, expo-document-picker, and expo-audio on iOS and on Android. */
-const CACHE_FOLDERS = [OWN_FOLDER, 'Camera', 'DocumentPicker', 'ExpoAudio', 'Audio'];
+const CACHE_DIRECTORIES = [OUTPUT_DIRECTORY, 'Camera', 'DocumentPicker', 'ExpoAudio', 'Audio'];
 
 export function deleteQuietly(entry: File | Directory): void {
   try {
@@ -24,13 +24,26 @@ export function recordedFile(uri: string | null | undefined): TempFile | null {
   return null;
 }
 
+/** Uses a handle because, on iOS, an appending `File.write` crashes when the disk is full. */
+async function writeChunks(
+  file: File,
+  chunks: Iterable<Bytes> | AsyncIterable<Bytes>,
+): Promise<void> {
+  const handle = file.open();
+  try {
+    for await (const chunk of chunks) await handle.writeBytes(chunk);
+  } finally {
+    handle.close();
+  }
+}
+
 export const temp: TempFiles = {
   async write(name, chunks) {
-    // A folder for each file lets an export keep its exact name.
-    const file = new File(Paths.cache, OWN_FOLDER, randomUUID(), name);
+    // A unique directory per file lets an export keep `name` exactly.
+    const file = new File(Paths.cache, OUTPUT_DIRECTORY, randomUUID(), name);
     try {
       file.create({ intermediates: true });
-      for await (const chunk of chunks) await file.write(chunk, { append: true });
+      await writeChunks(file, chunks);
       return { uri: file.uri, name };
     } catch (error) {
       deleteQuietly(file);
@@ -46,6 +59,6 @@ export const temp: TempFiles = {
   remove: ({ uri }) => deleteQuietly(new File(uri)),
 
   clear() {
-    for (const name of CACHE_FOLDERS) deleteQuietly(new Directory(Paths.cache, name));
+    for (const name of CACHE_DIRECTORIES) deleteQuietly(new Directory(Paths.cache, name));
   },
 };

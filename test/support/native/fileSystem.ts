@@ -12,6 +12,7 @@ export function resetDisk() {
     files: new Map(),
     directories: new Set(),
     freeBytes: 10e9,
+    openHandleCount: 0,
   });
 }
 
@@ -89,10 +90,17 @@ export class File {
     disk.files.set(this.uri, Buffer.alloc(0));
   }
 
-  async write(chunk, { append = false } = {}) {
-    checkWrite();
-    checkFreeSpace();
-    disk.files.set(this.uri, Buffer.concat(append ? [disk.files.get(this.uri), chunk] : [chunk]));
+  open() {
+    this.assertExists();
+    disk.openHandleCount++;
+    return {
+      writeBytes: async (chunk) => {
+        checkWrite();
+        checkFreeSpace();
+        disk.files.set(this.uri, Buffer.concat([disk.files.get(this.uri), chunk]));
+      },
+      close: () => disk.openHandleCount--,
+    };
   }
 
   async bytes() {

@@ -38,6 +38,7 @@ describe('export', () => {
     ['3/4: Waltz', '3-4- Waltz.plan.json'],
     ['..', '__.plan.json'],
     ['练习', '练习.plan.json'],
+    ['Grade 5 [ABRSM]', 'Grade 5 -ABRSM-.plan.json'],
     ['con', 'con_.plan.json'],
   ])('names the plan %s as %s', (name, expectedFileName) => {
     expect(planFileName(name)).toBe(expectedFileName);

@@ -44,9 +44,10 @@ describe('temporary files', () => {
     expect(disk.files.get(uri).toString()).toBe('abcd');
   });
 
-  test('a failed write leaves no file', async () => {
+  test('a failed write leaves no file or handle', async () => {
     faults.isDiskFull = true;
     await expect(temp.write('a.csv', [Buffer.from('ab')])).rejects.toThrow('ENOSPC');
+    expect(disk.openHandleCount).toBe(0);
     expect(listCacheFiles()).toEqual([]);
   });
 
