@@ -110,6 +110,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withOptionalHardware',
     './plugins/withoutDocumentScanner',
+    './plugins/withoutIntentReplay',
   ],
 };
 
