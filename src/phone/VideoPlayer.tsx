@@ -22,7 +22,7 @@ export function VideoPlayer({ uri, label, autoPlay }: VideoPlayerProps): ReactNo
       contentFit="contain"
       nativeControls
       playsInline
-      aria-label={label}
+      accessibilityLabel={label}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,16 +10,19 @@ import { importHandover } from './plans/useImportPlan';
 import { launchHandover } from './session/launch';
 
 export function RootLayout(): ReactNode {
-  const { ground } = usePalette();
+  const { ground, statusBar } = usePalette();
   return (
     <SafeAreaProvider>
       <DialogHost>
         <ToastHost>
           <launchHandover.Provider>
             <importHandover.Provider>
-              <StatusBar style="auto" />
               <Stack
-                screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }}
+                screenOptions={{
+                  headerShown: false,
+                  statusBarStyle: statusBar,
+                  contentStyle: { backgroundColor: ground },
+                }}
               >
                 <Stack.Screen name="index" />
                 <Stack.Screen

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 
 import { Button, type ButtonKind } from './Button';
 import { Card } from './Card';
 import type { IconName } from './icons';
 import { SCRIM } from './palettes';
+import { RetryingModal } from './RetryingModal';
 import { Column } from './Stack';
 import { Heading, Text } from './Text';
 import { space } from './tokens';
@@ -29,7 +30,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   return (
-    <Modal
+    <RetryingModal
       visible={visible}
       aria-label={title}
       transparent
@@ -50,7 +51,7 @@ export function Dialog({
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </RetryingModal>
   );
 }
 

@@ -9,6 +9,8 @@ import { Column, Row } from './Stack';
 import { Heading } from './Text';
 import { usePalette } from './theme';
 import { column, space } from './tokens';
+import { useKeyboardVisible } from './useKeyboardVisible';
+import { useLandscape } from './useLandscape';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -97,10 +99,14 @@ export function ListBody<Item extends { id: string }>({
   );
 }
 
-/** Stays in view under the body. */
+/** Fixed below the body. Hidden while a landscape keyboard leaves too little height for both. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const { line } = usePalette();
+  const isLandscape = useLandscape();
+  const isKeyboardVisible = useKeyboardVisible();
+  if (isLandscape && isKeyboardVisible) return null;
   return (
-    <View style={[styles.rule, { borderColor: usePalette().line }]}>
+    <View style={[styles.rule, { borderColor: line }]}>
       <Column gap="sm" style={styles.footer}>
         {children}
       </Column>

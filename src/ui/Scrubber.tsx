@@ -60,7 +60,7 @@ export function Scrubber({
     <View
       accessible
       tabIndex={0}
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={Math.round(durationSec)}

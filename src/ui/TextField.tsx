@@ -22,6 +22,8 @@ export function Input({ label, error, style, ...props }: InputProps): ReactNode 
       accessibilityHint={error}
       placeholderTextColor={muted}
       cursorColor={brass}
+      // iOS scrolls a multiline input clear of the keyboard only if the input itself cannot scroll.
+      scrollEnabled={!props.multiline}
       {...props}
       style={[
         styles.input,

@@ -32,7 +32,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: outline, true: brass }}

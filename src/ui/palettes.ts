@@ -1,6 +1,8 @@
 import type { PhaseKind } from '../domain/timeline';
 
 export interface Palette {
+  /** The status bar style that is legible on `ground`. */
+  statusBar: 'light' | 'dark';
   ground: string;
   surface: string;
   /** The fill of secondary buttons, tracks and notices. */
@@ -25,6 +27,7 @@ export const RECORDING_LIGHT = '#FF5147';
 export const SCRIM = 'rgba(12, 10, 8, 0.66)';
 
 export const LIGHT: Palette = {
+  statusBar: 'dark',
   ground: '#F5EFE3',
   surface: '#FFFCF6',
   tint: '#EBE2D0',
@@ -57,6 +60,7 @@ export const LIGHT: Palette = {
 };
 
 export const DARK: Palette = {
+  statusBar: 'light',
   ground: '#110F0C',
   surface: '#1D1A15',
   tint: '#302A22',

@@ -13,7 +13,7 @@ const DESTINATIONS = ['plans', 'reports', 'recordings'] as const;
 export function Destinations(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row role="navigation" gap="none" style={styles.row}>
+    <Row role="navigation" gap="none">
       {DESTINATIONS.map((name) => (
         <Touchable
           key={name}
@@ -32,6 +32,5 @@ export function Destinations(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1 },
   destination: { flex: 1, minHeight: 52, alignItems: 'center', gap: 2 },
 });

@@ -62,7 +62,9 @@ export function HomeScreen(): ReactNode {
             grow={landscape}
             onPress={startSession}
           />
-          <Destinations />
+          <Column fill={landscape}>
+            <Destinations />
+          </Column>
         </Actions>
       </Footer>
     </Screen>

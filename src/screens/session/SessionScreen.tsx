@@ -1,4 +1,4 @@
-import { usePreventRemove } from 'expo-router';
+import { Stack, usePreventRemove } from 'expo-router';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import type { SessionSnapshot } from '../../session/machine';
 import { useServices } from '../../shell/services';
 import { useToast } from '../../shell/ToastHost';
 import { Choices, Dialog } from '../../ui/Dialog';
+import { usePalette } from '../../ui/theme';
 import { GoHome } from '../shared/GoHome';
 import { Filming } from './Filming';
 import { launchHandover } from './launch';
@@ -24,6 +25,7 @@ function viewOf(state: SessionSnapshot): keyof typeof VIEWS {
 
 function CurrentView(): ReactNode {
   const { t } = useTranslation();
+  const { statusBar } = usePalette();
   const toast = useToast();
   const actor = useSessionActor();
   const view = useSession(viewOf);
@@ -48,6 +50,7 @@ function CurrentView(): ReactNode {
 
   return (
     <>
+      <Stack.Screen options={{ statusBarStyle: view === 'summary' ? statusBar : 'light' }} />
       <View onEnd={() => setAskingToEnd(true)} />
       <Dialog
         visible={askingToEnd}

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -51,7 +50,6 @@ export function Stage({
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style="light" />
       <Screen backdrop={backdrop}>
         <Column fill style={styles.stage}>
           <Row>

@@ -46,7 +46,8 @@ export function ConfigForm({
   });
   const pieces = useFieldArray({ control: form.control, name: 'pieces' });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const Bar = useLandscape() ? Row : Column;
+  const isLandscape = useLandscape();
+  const Bar = isLandscape ? Row : Column;
   const stored = useStored(['editor'], (store) =>
     store.read(async (db) => ({
       tracks: await readTracks(db),
@@ -99,7 +100,7 @@ export function ConfigForm({
                 key={action.label}
                 label={action.label}
                 kind={action.kind}
-                grow
+                grow={!isLandscape}
                 onPress={() => submit(action)}
               />
             ))}
