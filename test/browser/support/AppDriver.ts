@@ -164,6 +164,16 @@ export class AppDriver {
     await this.advanceClock(3600);
   }
 
+  /** Like `runAllRounds`, for a page on the real clock. The delay avoids the double-tap guard. */
+  async skipAllRounds() {
+    await this.startSession();
+    const skipButton = this.getButton(this.t('runner.skip'));
+    while (await skipButton.isVisible()) {
+      await skipButton.click();
+      await this.page.waitForTimeout(500);
+    }
+  }
+
   /** Starts on Recap prep. Resumes the clock, because the count-in follows real playback. */
   async startTake() {
     await this.page.clock.resume();

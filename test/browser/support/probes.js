@@ -40,6 +40,8 @@ probes.startAudioCapture = async (sampleRate) => {
   captureNode.connect(context.destination);
 };
 
+probes.getCaptureNode = () => captureNode;
+
 probes.getCapturedSec = () => (capturedBlocks.length * BLOCK_SIZE) / captureNode.context.sampleRate;
 
 /** Returns the buffered Float32 samples as base64, and clears the buffer. */
