@@ -39,12 +39,15 @@ export function attachTrack(piece: PieceSetup, track: AudioRef): Attached {
   };
 }
 
-function trackForHint(hint: string | null, { tracks, hints }: AudioLibrary): AudioRef | undefined {
+function findTrackForHint(
+  hint: string | null,
+  { tracks, hints }: AudioLibrary,
+): AudioRef | undefined {
   if (hint === null) return undefined;
   const key = nameKey(hint);
   return (
-    tracks.find((track) => track.id === hints.get(key)) ??
-    tracks.find((track) => nameKey(track.fileName) === key)
+    tracks.find((track) => nameKey(track.fileName) === key) ??
+    tracks.find((track) => track.id === hints.get(key))
   );
 }
 
@@ -57,7 +60,7 @@ export interface Matched {
 /** Points each piece at a track of this device: its own, the one its hint names, or none. */
 export function matchAudio(config: Config, library: AudioLibrary): Matched {
   const results = config.pieces.map((piece): Attached => {
-    const track = trackOf(piece, library.tracks) ?? trackForHint(piece.audioFileName, library);
+    const track = trackOf(piece, library.tracks) ?? findTrackForHint(piece.audioFileName, library);
     if (track) return attachTrack(piece, track);
     return { piece: { ...piece, audioId: null }, passageFitted: false };
   });
@@ -65,4 +68,14 @@ export function matchAudio(config: Config, library: AudioLibrary): Matched {
     config: { ...config, pieces: results.map(({ piece }) => piece) },
     fitted: results.filter(({ passageFitted }) => passageFitted).map(({ piece }) => piece),
   };
+}
+
+/** Gives each piece of `config` that has no hint the track of the same-named piece in `previous`. */
+export function inheritAudio(config: Config, previous: Config): Config {
+  const pieces = config.pieces.map((piece) => {
+    const previousPiece = previous.pieces.find(({ phaseName }) => phaseName === piece.phaseName);
+    const canInherit = piece.audioFileName === null && previousPiece !== undefined;
+    return canInherit ? { ...piece, audioId: previousPiece.audioId } : piece;
+  });
+  return { ...config, pieces };
 }

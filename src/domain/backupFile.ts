@@ -55,6 +55,10 @@ export function backupFileName(today: LocalDate): string {
   return `practice-backup_${today}.jsonl`;
 }
 
+export function hasBackupMarker(text: string): boolean {
+  return text.includes(ENVELOPE.format);
+}
+
 export function readBackup(bytes: Uint8Array): Backup | BackupRefusal {
   const text = decodeText(bytes);
   if (text === null) return { refused: 'notText' };
@@ -62,7 +66,7 @@ export function readBackup(bytes: Uint8Array): Backup | BackupRefusal {
   const json = parseJson(headLine);
 
   const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) return { refused: text.includes(ENVELOPE.format) ? 'damaged' : 'notABackup' };
+  if (!envelope) return { refused: hasBackupMarker(text) ? 'damaged' : 'notABackup' };
   if (envelope.version > ENVELOPE.version) return { refused: 'newer' };
 
   const head = headSchema.safeParse(json).data;

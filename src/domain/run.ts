@@ -15,6 +15,8 @@ interface Run extends Pick<Session, 'id' | 'startedAt' | 'localDate' | 'localTim
 export interface Checkpoint {
   run: Run;
   progress: Progress;
+  /** The progress at the start of a long absence that the learner can still exclude. */
+  absentFrom: Progress | null;
 }
 
 export type Outcome = Pick<Session, 'endedAt' | 'status' | 'rating' | 'note'>;

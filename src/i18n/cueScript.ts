@@ -24,6 +24,7 @@ export function createCueScript(
         !nameAddsNothing && name,
         piece && say('round', { round: piece.round, rounds: piece.rounds }),
         click && say('tempo', { bpm: click.bpm }),
+        kind === 'recap' && say('getReady'),
         referenceMissing && say('referenceMissing'),
       ];
       return parts.filter(Boolean).join(say('comma'));

@@ -7,6 +7,7 @@ export interface CueWords {
   recap: string;
   round: string;
   tempo: string;
+  getReady: string;
   referenceMissing: string;
   finish: string;
   /** Goes between the parts of a cue. */
@@ -29,6 +30,7 @@ export const CUES = {
       recap: 'Recap',
       round: 'round {{round}} of {{rounds}}',
       tempo: 'tempo {{bpm}}',
+      getReady: 'get ready to play',
       referenceMissing: 'Reference missing',
       finish: 'Session complete',
       comma: ', ',
@@ -43,6 +45,7 @@ export const CUES = {
       recap: 'Aufnahme',
       round: 'Runde {{round}} von {{rounds}}',
       tempo: 'Tempo {{bpm}}',
+      getReady: 'mach dich bereit',
       referenceMissing: 'Referenz fehlt',
       finish: 'Übungseinheit beendet',
       comma: ', ',
@@ -57,6 +60,7 @@ export const CUES = {
       recap: 'Grabación',
       round: 'ronda {{round}} de {{rounds}}',
       tempo: 'tempo {{bpm}}',
+      getReady: 'prepárate para tocar',
       referenceMissing: 'Falta la referencia',
       finish: 'Sesión completada',
       comma: ', ',
@@ -71,6 +75,7 @@ export const CUES = {
       recap: 'Enregistrement',
       round: 'tour {{round}} sur {{rounds}}',
       tempo: 'tempo {{bpm}}',
+      getReady: 'préparez-vous à jouer',
       referenceMissing: 'Référence manquante',
       finish: 'Séance terminée',
       comma: ', ',
@@ -85,6 +90,7 @@ export const CUES = {
       recap: 'Registrazione',
       round: 'giro {{round}} di {{rounds}}',
       tempo: 'metronomo a {{bpm}}',
+      getReady: 'preparati a suonare',
       referenceMissing: 'Manca il brano di riferimento',
       finish: 'Sessione completata',
       comma: ', ',
@@ -99,6 +105,7 @@ export const CUES = {
       recap: 'Gravação',
       round: 'rodada {{round}} de {{rounds}}',
       tempo: 'andamento {{bpm}}',
+      getReady: 'prepare-se para tocar',
       referenceMissing: 'Falta a referência',
       finish: 'Sessão concluída',
       comma: ', ',
@@ -113,6 +120,7 @@ export const CUES = {
       recap: 'Opname',
       round: 'ronde {{round}} van {{rounds}}',
       tempo: 'tempo {{bpm}}',
+      getReady: 'maak je klaar',
       referenceMissing: 'Referentie ontbreekt',
       finish: 'Sessie voltooid',
       comma: ', ',
@@ -127,6 +135,7 @@ export const CUES = {
       recap: 'Запись',
       round: 'круг {{round}} из {{rounds}}',
       tempo: 'темп {{bpm}}',
+      getReady: 'приготовьтесь играть',
       referenceMissing: 'Нет образца',
       finish: 'Занятие окончено',
       comma: ', ',
@@ -141,6 +150,7 @@ export const CUES = {
       recap: '録画',
       round: '全{{rounds}}回中{{round}}回目',
       tempo: 'テンポ{{bpm}}',
+      getReady: '演奏の準備をしてください',
       referenceMissing: 'お手本の音源がありません',
       finish: '練習終了です',
       comma: '、',
@@ -155,6 +165,7 @@ export const CUES = {
       recap: '녹화',
       round: '총 {{rounds}}회 중 {{round}}회차',
       tempo: '템포 {{bpm}}',
+      getReady: '연주를 준비하세요',
       referenceMissing: '참고 음원이 없습니다',
       finish: '연습이 끝났습니다',
       comma: ', ',
@@ -169,6 +180,7 @@ export const CUES = {
       recap: '录像回顾',
       round: '第{{round}}轮，共{{rounds}}轮',
       tempo: '速度{{bpm}}',
+      getReady: '请准备演奏',
       referenceMissing: '缺少示范音频',
       finish: '练习完成',
       comma: '，',
@@ -183,6 +195,7 @@ export const CUES = {
       recap: '錄影回顧',
       round: '第{{round}}輪，共{{rounds}}輪',
       tempo: '速度{{bpm}}',
+      getReady: '請準備演奏',
       referenceMissing: '缺少示範音檔',
       finish: '練習完成',
       comma: '，',

@@ -2,7 +2,7 @@ import type { Access, Facing } from '../device/capture';
 import type { Device } from '../device/device';
 import type { Presence } from '../device/lifecycle';
 import type { Meter } from '../domain/clickTrack';
-import { closeTake, type Progress, roundsAreOver } from '../domain/progress';
+import { closeTake, currentSec, type Progress, roundsAreOver } from '../domain/progress';
 import type { Medium } from '../domain/recording';
 import type { Reflection, Session } from '../domain/sessionLog';
 import { buildTimeline, type Timeline } from '../domain/timeline';
@@ -29,15 +29,12 @@ export interface SessionContext extends SessionInput {
   presence: Presence;
   /** The last phase to have had its cue. */
   cuedIndex: number;
-  /** When a tap last put other controls under the learner's finger. */
-  lastTapMs: number;
+  lastSkipMs: number;
   metronome: Metronome | null;
   /** The phase's track or click could not be loaded. */
   soundMissing: boolean;
   /** Where the learner was on last leaving the app. */
   leftAt: Progress | null;
-  /** The same for a long absence, for as long as the learner may still strike it out. */
-  absentFrom: Progress | null;
 
   /** Whether the next take begins without a tap. */
   autoStart: boolean;
@@ -80,20 +77,20 @@ export interface SessionMishap {
 export function initialContext(input: SessionInput): SessionContext {
   const timeline = buildTimeline(input.run.config, input.run.tracks);
   const progress = { ...input.progress, atMs: null };
-  const killedInTake = roundsAreOver(progress, timeline) && progress.currentMs > 0;
+  const isAtRecap = roundsAreOver(progress, timeline);
+  const wasKilledInTake = isAtRecap && currentSec(progress) > 0;
   return {
     ...input,
-    progress: killedInTake ? closeTake(progress) : progress,
+    progress: wasKilledInTake ? closeTake(progress) : progress,
     timeline,
     studio: createStudio(input.device, input.run.config),
     presence: input.device.lifecycle.presence(),
     cuedIndex: -1,
-    lastTapMs: -Infinity,
+    lastSkipMs: -Infinity,
     metronome: null,
     soundMissing: false,
     leftAt: null,
-    absentFrom: null,
-    autoStart: input.recapAutoStart,
+    autoStart: input.recapAutoStart && !isAtRecap,
     access: null,
     audioOnly: false,
     facing: 'front',

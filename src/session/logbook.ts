@@ -15,8 +15,8 @@ export function logOf(context: SessionContext): SessionLog {
 
 /** Resolves to whether the write succeeded. Each write is whole, so the next makes up for a failure. */
 export function writeLog(context: SessionContext): Promise<boolean> {
-  const { store, run, progress, outcome } = context;
-  return saveSession(store, logOf(context), outcome ? null : { run, progress }).then(
+  const { store, run, progress, absentFrom, outcome } = context;
+  return saveSession(store, logOf(context), outcome ? null : { run, progress, absentFrom }).then(
     () => true,
     () => false,
   );

@@ -53,8 +53,8 @@ export const parts = setup({
     inFront: ({ context }) => context.presence === 'active',
     notInFront: ({ context }) => context.presence !== 'active',
     inBackground: ({ context }) => context.presence === 'background',
-    notADoubleTap: ({ context }) =>
-      Math.abs(context.device.now() - context.lastTapMs) >= DOUBLE_TAP_MS,
+    isNotRepeatedSkip: ({ context }) =>
+      Math.abs(context.device.now() - context.lastSkipMs) >= DOUBLE_TAP_MS,
     hasAbsence: ({ context }) => context.absentFrom !== null,
     hasTake: ({ context }) => context.recording !== null,
     isOver: ({ context }) => context.outcome !== null,
@@ -105,7 +105,7 @@ export const parts = setup({
       enqueue.assign({ cuedIndex: index });
     }),
     forgetSound: assign({ metronome: null, soundMissing: false }),
-    noteTap: assign({ lastTapMs: ({ context }) => context.device.now() }),
+    recordSkipTime: assign({ lastSkipMs: ({ context }) => context.device.now() }),
     skip: assign({
       progress({ context }) {
         const progress = caughtUp(context);

@@ -12,7 +12,7 @@ const endEarly = { type: 'finish', params: 'ended_early' } as const;
 const take = parts.createStateConfig({
   id: 'take',
   initial: 'countIn',
-  entry: ['forgetAbsence', 'noteTap'],
+  entry: 'forgetAbsence',
   exit: 'forgetSound',
   invoke: { src: 'roll', input: ({ context }) => context },
   states: {
@@ -22,7 +22,7 @@ const take = parts.createStateConfig({
       on: {
         TAKE_BEGAN: 'recording',
         TAKE_ENDED: { target: '#checking', actions: ['holdStart', reportNotSaved] },
-        PAUSE: { guard: 'notADoubleTap', ...backToPrep },
+        PAUSE: backToPrep,
         INTERRUPTED: backToPrep,
       },
     },
@@ -79,7 +79,7 @@ export const recap = parts.createStateConfig({
         DISCARD: { target: '#summary', actions: ['deleteTake', complete] },
         RERECORD: {
           target: 'filming',
-          actions: ['deleteTake', 'allowAutoStart', 'noteTap'],
+          actions: ['deleteTake', 'allowAutoStart'],
         },
       },
     },

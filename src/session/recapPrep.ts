@@ -9,7 +9,6 @@ export const recapPrep = parts.createStateConfig({
   initial: 'announcing',
   on: {
     DISCARD: {
-      guard: 'notADoubleTap',
       target: '#summary',
       actions: { type: 'finish', params: 'completed' },
     },
@@ -84,7 +83,7 @@ export const recapPrep = parts.createStateConfig({
           tags: 'getReady',
           entry: 'beginGetReady',
           after: { getReady: '#take' },
-          on: { WAIT: { target: 'waiting', actions: ['holdStart', 'noteTap'] } },
+          on: { WAIT: { target: 'waiting', actions: 'holdStart' } },
         },
       },
     },

@@ -14,7 +14,7 @@ export const rounds = parts.createStateConfig({
     { guard: 'nothingLeft', target: '#summary', actions: { type: 'finish', params: 'completed' } },
   ],
   on: {
-    SKIP: { guard: 'notADoubleTap', actions: ['skip', 'noteTap', 'saveLog'] },
+    SKIP: { guard: 'isNotRepeatedSkip', actions: ['skip', 'recordSkipTime', 'saveLog'] },
   },
   states: {
     running: {

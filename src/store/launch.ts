@@ -65,5 +65,5 @@ export async function launchNew(store: Store): Promise<Launch> {
     config,
     tracks: library.filter(({ id }) => config.pieces.some(({ audioId }) => audioId === id)),
   };
-  return launchFrom(store, { run, progress: NOT_STARTED });
+  return launchFrom(store, { run, progress: NOT_STARTED, absentFrom: null });
 }

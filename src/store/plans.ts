@@ -2,11 +2,12 @@ import { eq } from 'drizzle-orm/sql';
 import { getTableColumns } from 'drizzle-orm/utils';
 
 import { matchAudio, type Matched } from '../domain/audioRef';
+import type { Config } from '../domain/config';
 import { freeName, nameKey } from '../domain/names';
 import type { Plan, PlanContent } from '../domain/plan';
 import type { Db } from './db';
 import { readLibrary } from './library';
-import { plans } from './schema';
+import { audioHints, plans } from './schema';
 import { writeSetup } from './setup';
 import { type Page, type Store, timestamp } from './store';
 
@@ -53,10 +54,22 @@ export function savePlan(store: Store, { name, config }: PlanContent): Promise<P
   });
 }
 
+/** A track that is removed from a plan may have been a wrong pick, so its hint is unmapped. */
+async function deleteDetachedHints(db: Db, before: Config, after: Config): Promise<void> {
+  for (const { audioId, audioFileName } of before.pieces) {
+    const isDetached = !after.pieces.some((piece) => piece.audioId === audioId);
+    if (isDetached && audioFileName !== null) {
+      await db.delete(audioHints).where(eq(audioHints.hintKey, nameKey(audioFileName)));
+    }
+  }
+}
+
 export function changePlan(store: Store, id: string, changes: Partial<PlanContent>): Promise<void> {
   return store.write(async (db) => {
     const plan = await readPlan(db, id);
-    if (plan) await writePlan(db, { ...plan, ...changes, updatedAt: timestamp(store) });
+    if (!plan) return;
+    if (changes.config) await deleteDetachedHints(db, plan.config, changes.config);
+    await writePlan(db, { ...plan, ...changes, updatedAt: timestamp(store) });
   });
 }
 
@@ -64,10 +77,11 @@ export async function deletePlan(store: Store, id: string): Promise<void> {
   await store.write((db) => db.delete(plans).where(eq(plans.id, id)));
 }
 
-/** Copies a plan into the setup, with any audio for it that has arrived since it was stored. */
+/** Resolves the audio hints of `plan` against the current library, and copies it into the setup. */
 export function applyPlan(store: Store, plan: Plan): Promise<Matched> {
   return store.write(async (db) => {
     const matched = matchAudio(plan.config, await readLibrary(db));
+    await writePlan(db, { ...plan, config: matched.config });
     await writeSetup(db, matched.config, plan.id);
     return matched;
   });

@@ -12,13 +12,24 @@ export interface Setup {
   planName: string | null;
 }
 
-/** Undefined while the learner has never saved a setup. */
-export function readSavedSetup(db: Db): Promise<Setup | undefined> {
-  return db
-    .select({ config: setup.config, planId: setup.planId, planName: plans.name })
+/**
+ * Undefined until a setup has been saved. `planId` and `planName` are null unless the setup still
+ * equals the plan that it was applied from.
+ */
+export async function readSavedSetup(db: Db): Promise<Setup | undefined> {
+  const row = await db
+    .select({
+      config: setup.config,
+      planId: setup.planId,
+      planName: plans.name,
+      planConfig: plans.config,
+    })
     .from(setup)
     .leftJoin(plans, eq(plans.id, setup.planId))
     .get();
+  if (!row) return undefined;
+  const { planConfig, ...saved } = row;
+  return dequal(saved.config, planConfig) ? saved : { ...saved, planId: null, planName: null };
 }
 
 export async function writeSetup(db: Db, config: Config, planId: string | null): Promise<void> {

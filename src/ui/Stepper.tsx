@@ -37,7 +37,7 @@ export function Stepper({
   const inRange = clamp(value, range) === value;
   const error = inRange
     ? undefined
-    : t('form.range', { min: show(range.min), max: show(range.max) });
+    : t(length ? 'form.lengthRange' : 'form.range', { min: show(range.min), max: show(range.max) });
 
   function type(text: string): void {
     setTyped(text);
@@ -88,12 +88,18 @@ export function Stepper({
         </Row>
       </Row>
       <FieldError error={error} />
+      {inRange && typed !== null && typed !== show(value) && (
+        <Text variant="caption" tone="brass" role="status" style={styles.parsedValue}>
+          = {show(value)}
+        </Text>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, flexBasis: 110 },
+  parsedValue: { alignSelf: 'flex-end' },
   box: {
     paddingHorizontal: 0,
     textAlign: 'center',

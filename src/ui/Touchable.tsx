@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { acceptTap } from './tapThrough';
 import { TARGET } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -17,12 +19,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: named, large enough for a thumb, and visibly pressed. */
 export function Touchable({ label, onPress, style, ...props }: TouchableProps): ReactNode {
+  function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    if (acceptTap({ label, timeMs: Date.now(), pageX, pageY })) onPress();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...props}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -37,6 +37,16 @@ test.describe('importing', () => {
     await expect(app.dialog).toContainText('It is over 1 MB');
   });
 
+  test('with Overwrite keeps the audio of a piece that has no hint', async ({ app }) => {
+    await importPlan(app, 'Exam prep');
+    await app.pickFile('Attach audio for Etude', 'Own.wav', createToneWav(5));
+    await expect(app.getButton('Attach audio for Etude')).toBeHidden();
+    await importPlan(app, 'Exam prep', {}, { rounds: 3 });
+    await app.answerDialog('Overwrite');
+    await expect(app.getGroup('Exam prep')).toContainText('13:30');
+    await expect(app.getButton('Attach audio for Etude')).toBeHidden();
+  });
+
   test('resolves a hint to the audio that was attached for an earlier plan', async ({ app }) => {
     await importPlan(app, 'Week 1', {}, { audioFileName: 'Gavotte.mp3' });
     await app.pickFile('Attach audio for Etude', 'AUD-0007.wav', createToneWav(5));

@@ -11,10 +11,27 @@ import { expect, test } from './support/fixtures';
 
 test.describe('the runner', () => {
   test('Back asks before ending the session', async ({ app, page }) => {
-    await page.clock.resume();
+    await app.resumeClock();
     await app.startSession();
     await page.evaluate(() => history.back());
     await expect(app.dialog).toContainText('End this session?');
+  });
+
+  test('a double tap on Start does not press Pause', async ({ app, page }) => {
+    const { x, y, width, height } = await app.getButton('Start').boundingBox();
+    await app.startSession();
+    await app.advanceClock(0.2);
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await app.advanceClock(10);
+    await expect(app.timer).toHaveText('4:50');
+  });
+
+  test('the recap does not start behind the End dialog', async ({ app }) => {
+    await app.startSession();
+    await app.pressButton('End');
+    await app.advanceClock(3600);
+    await expect(app.page.getByText('Disconnect headphones')).toBeVisible();
+    await expect(app.getText('Starting in')).toBeHidden();
   });
 
   test('a long absence can be excluded', async ({ app }) => {
@@ -53,7 +70,7 @@ test.describe('the runner', () => {
 
   test('the beat dots follow the click', async ({ app, page }) => {
     await app.seedData({ config: createTwoRoundConfig({ warmupBpm: 40 }) });
-    await page.clock.resume();
+    await app.resumeClock();
     await app.startSession();
     for (const beat of [1, 2, 3, 4]) await expect(page.getByTestId(`beat-${beat}`)).toBeVisible();
   });

@@ -26,6 +26,18 @@ test('a name is trimmed on save, not while typing', async ({ app }) => {
   await expect(app.getField('Phase name')).toHaveValue('Bach');
 });
 
+test('a length typed without a colon shows how it is read', async ({ app }) => {
+  await app.getField('Listen per round').fill('90');
+  await expect(app.getText('= 1:30')).toBeVisible();
+});
+
+test('turning Whole track off restores the typed length', async ({ app }) => {
+  await app.getField('Listen per round').fill('0:25');
+  await app.getSwitch('Whole track').check();
+  await app.getSwitch('Whole track').uncheck();
+  await expect(app.getField('Listen per round')).toHaveValue('0:25');
+});
+
 test('piece 2 can be added and removed', async ({ app }) => {
   await app.pressButton('Add piece 2');
   await expect(app.getText('Total 51:00')).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 test('a second tab explains why it cannot open', async ({ app, context }) => {
-  await context.clock.resume();
+  await app.resumeClock();
   const secondTab = await context.newPage();
   await secondTab.goto(app.baseUrl);
   await expect(secondTab.getByText('Already open in another tab')).toBeVisible();
@@ -23,7 +23,7 @@ test('a screen that throws shows a way back', async ({ app, violations }) => {
 
 for (const route of ['session', 'reports/unknown-id', 'unknown-route']) {
   test(`loading /${route} directly leads to Home`, async ({ app, page }) => {
-    await page.clock.resume();
+    await app.resumeClock();
     await page.goto(`${app.baseUrl}/${route}`);
     await expect(app.getButton('Edit setup')).toBeVisible();
   });

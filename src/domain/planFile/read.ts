@@ -1,3 +1,4 @@
+import { hasBackupMarker } from '../backupFile';
 import { MEGABYTE } from '../limits';
 import { decodeText, parseJson } from '../textFile';
 import { fitPlan, type FittedPlan } from './fit';
@@ -12,7 +13,8 @@ import {
 export const PLAN_MAX_BYTES = MEGABYTE;
 
 export type PlanRefusal =
-  { refused: 'notText' | 'damaged' | 'notAPlan' | 'newer' } | ({ refused: 'field' } & FieldPlace);
+  | { refused: 'notText' | 'damaged' | 'isBackup' | 'notAPlan' | 'newer' }
+  | ({ refused: 'field' } & FieldPlace);
 
 function placeOf(path: readonly PropertyKey[]): FieldPlace {
   const index = path.find((step) => typeof step === 'number');
@@ -30,7 +32,7 @@ export function readPlanFile(
   const text = decodeText(bytes);
   if (text === null) return { refused: 'notText' };
   const json = parseJson(text);
-  if (json === undefined) return { refused: 'damaged' };
+  if (json === undefined) return { refused: hasBackupMarker(text) ? 'isBackup' : 'damaged' };
 
   const version = envelopeSchema.safeParse(json).data?.version ?? 0;
   if (version !== PLAN_VERSION) return { refused: version > PLAN_VERSION ? 'newer' : 'notAPlan' };

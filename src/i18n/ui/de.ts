@@ -59,6 +59,7 @@ export const de: Catalogue = {
     less: 'Verringern',
     more: 'Erhöhen',
     range: 'Erlaubt ist {{min}}–{{max}}.',
+    lengthRange: 'Erlaubt ist {{min}}–{{max}} (Minuten:Sekunden).',
     nameLength: 'Gib 1–{{max}} Zeichen ein.',
     textLength: 'Gib höchstens {{max}} Zeichen ein.',
   },
@@ -234,6 +235,7 @@ export const de: Catalogue = {
     notText:
       'Sie ist kein UTF-8-Text. Falls du den Plan bearbeitet hast, speichere ihn erneut als UTF-8.',
     damaged: 'Sie ist beschädigt oder kein Übeplan. Lass sie dir noch einmal schicken.',
+    isBackup: 'Das ist eine Sicherung, kein Plan. Stelle sie in den Einstellungen wieder her.',
     notAPlan: 'Sie ist kein Übeplan.',
     newer: 'Sie stammt aus einer neueren Version der App. Aktualisiere die App, um sie zu öffnen.',
     field: '„{{field}}“ fehlt oder ist unbrauchbar.',

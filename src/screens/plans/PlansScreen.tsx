@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +25,7 @@ export function PlansScreen(): ReactNode {
   const stored = useStored(['around plans', arrival?.planId], () =>
     store.read(async (db) => ({
       tracks: await readTracks(db),
-      setup: await readSavedSetup(db),
+      inUseId: (await readSavedSetup(db))?.planId,
       arrived: arrival && (await readPlan(db, arrival.planId)),
     })),
   );
@@ -60,7 +59,7 @@ export function PlansScreen(): ReactNode {
             <PlanCard
               plan={plan}
               tracks={stored.tracks}
-              inUse={plan.id === stored.setup?.planId && dequal(plan.config, stored.setup.config)}
+              inUse={plan.id === stored.inUseId}
               importChanges={plan.id === arrival?.planId ? arrival.changes : undefined}
             />
           )

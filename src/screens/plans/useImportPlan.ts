@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { TempFile, TempFiles } from '../../device/files';
-import { matchAudio } from '../../domain/audioRef';
+import { inheritAudio, matchAudio } from '../../domain/audioRef';
 import { PLAN_MAX_BYTES, readPlanFile } from '../../domain/planFile/read';
 import { createHandover } from '../../shell/handover';
 import { useServices } from '../../shell/services';
@@ -27,10 +27,10 @@ export function useImportPlan(): (bytes: PlanBytes) => Promise<unknown> {
   const dialogs = useDialogs();
   const [, hold] = importHandover.useHeld();
 
-  async function settleName(name: string): Promise<string | null> {
-    const namesake = await store.read((db) => readPlanNamed(db, name));
-    if (!namesake) return name;
-    return dialogs.choose({ title: t('plans.nameTaken', { name: namesake.name }) }, [
+  async function resolveNameConflict(name: string): Promise<string | null> {
+    const existingPlan = await store.read((db) => readPlanNamed(db, name));
+    if (!existingPlan) return name;
+    return dialogs.choose({ title: t('plans.nameTaken', { name: existingPlan.name }) }, [
       { label: t('plans.overwrite'), value: name, kind: 'danger' },
       { label: t('import.keepBoth'), value: await store.read((db) => readFreePlanName(db, name)) },
     ]);
@@ -41,10 +41,14 @@ export function useImportPlan(): (bytes: PlanBytes) => Promise<unknown> {
       typeof bytes === 'string' ? { refused: bytes } : readPlanFile(bytes, t('phase.recap'));
     if ('refused' in read)
       return dialogs.tell({ title: t('import.refused'), message: describeRefusal(t, read) });
-    const name = await settleName(read.plan.name);
+    const name = await resolveNameConflict(read.plan.name);
     if (name === null) return;
 
-    const { config, fitted } = matchAudio(read.plan.config, await store.read(readLibrary));
+    const overwritten = await store.read((db) => readPlanNamed(db, name));
+    const imported = overwritten
+      ? inheritAudio(read.plan.config, overwritten.config)
+      : read.plan.config;
+    const { config, fitted } = matchAudio(imported, await store.read(readLibrary));
     const plan = await savePlan(store, { name, config });
     const changes = [
       ...read.adjustments.map((adjustment) => describeAdjustment(t, format, adjustment)),

@@ -35,14 +35,12 @@ function TakeStatus(): ReactNode {
 export function FilmingControls({ step }: { step: FilmingStep }): ReactNode {
   const { t } = useTranslation();
   const send = useSend();
-  const discard = (
-    <Button label={t('recap.discard')} grow onPress={() => send({ type: 'DISCARD' })} />
-  );
+  const discard = <Button label={t('recap.discard')} onPress={() => send({ type: 'DISCARD' })} />;
 
   switch (step) {
     case 'denied':
     case 'failed':
-      return <Row>{discard}</Row>;
+      return discard;
     case 'countIn':
       return (
         <Button
@@ -85,12 +83,7 @@ export function FilmingControls({ step }: { step: FilmingStep }): ReactNode {
             disabled={step === 'preparing'}
             onPress={() => send({ type: 'START' })}
           />
-          <Row gap="sm" wrap>
-            {step === 'getReady' && (
-              <Button label={t('recap.wait')} grow onPress={() => send({ type: 'WAIT' })} />
-            )}
-            {discard}
-          </Row>
+          {discard}
         </>
       );
   }

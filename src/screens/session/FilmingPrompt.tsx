@@ -16,6 +16,7 @@ import { useSend, useSession } from './sessionActor';
 
 function GetReady(): ReactNode {
   const { t } = useTranslation();
+  const send = useSend();
   const { now } = useServices().device;
   const untilMs = useSession(({ context }) => context.getReadyUntilMs);
   const seconds = useTimed(
@@ -28,6 +29,7 @@ function GetReady(): ReactNode {
     <Card gap="none" centered style={styles.count}>
       <Text variant="lead">{t('recap.getReady')}</Text>
       <BigDigits>{seconds}</BigDigits>
+      <Button label={t('recap.wait')} onPress={() => send({ type: 'WAIT' })} />
     </Card>
   );
 }

@@ -29,6 +29,7 @@ function CurrentView(): ReactNode {
   const toast = useToast();
   const actor = useSessionActor();
   const view = useSession(viewOf);
+  const isCountingDown = useSession((state) => state.hasTag('getReady'));
   const [askingToEnd, setAskingToEnd] = useState(false);
   const View = VIEWS[view];
   if (view === 'summary' && askingToEnd) setAskingToEnd(false);
@@ -39,6 +40,11 @@ function CurrentView(): ReactNode {
     const subscription = actor.on('*', ({ type }) => toast(t(`recap.${type}`)));
     return () => subscription.unsubscribe();
   }, [actor, toast, t]);
+
+  // Recording must not start automatically behind the End dialog.
+  useEffect(() => {
+    if (askingToEnd && isCountingDown) actor.send({ type: 'WAIT' });
+  }, [actor, askingToEnd, isCountingDown]);
 
   // If a view throws, this runs before the actor is stopped, and the log is saved to the second.
   useLayoutEffect(() => () => actor.send({ type: 'SAVE' }), [actor]);

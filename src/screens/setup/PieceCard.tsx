@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AudioRef } from '../../domain/audioRef';
@@ -23,7 +23,15 @@ export function PieceCard({ index, tracks, onRemove }: PieceCardProps): ReactNod
   const { t } = useTranslation();
   const form = usePiece(index);
   const { path, piece, change } = form;
-  const usualListenSec = defaultPiece(piece.slot, piece.phaseName).listenSec;
+  const [lastListenSec, setLastListenSec] = useState(
+    defaultPiece(piece.slot, piece.phaseName).listenSec,
+  );
+
+  function setWholeTrack(isWholeTrack: boolean): void {
+    if (isWholeTrack) setLastListenSec(piece.listenSec);
+    change({ listenSec: isWholeTrack ? null : lastListenSec });
+  }
+
   return (
     <PhaseCard
       title={t('phase.piece', { slot: piece.slot })}
@@ -47,7 +55,7 @@ export function PieceCard({ index, tracks, onRemove }: PieceCardProps): ReactNod
         label={t('setup.wholeTrack')}
         hint={t('setup.wholeTrackHint')}
         value={piece.listenSec === null}
-        onChange={(whole) => change({ listenSec: whole ? null : usualListenSec })}
+        onChange={setWholeTrack}
       />
       {piece.listenSec !== null && (
         <NumberField

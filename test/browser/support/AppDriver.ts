@@ -4,6 +4,8 @@ import path from 'node:path';
 import { createLocale } from '../../../src/i18n/locale';
 import { serializeBackup } from '../../support/history';
 
+const DOUBLE_TAP_WINDOW_MS = 400;
+
 function escapeRegExp(text) {
   return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 }
@@ -20,6 +22,7 @@ export class AppDriver {
   constructor(page, baseUrl, locale) {
     this.page = page;
     this.baseUrl = baseUrl;
+    this.isClockPaused = false;
     this.t = createLocale([locale]).i18n.t;
     this.dialog = page.getByRole('dialog');
     this.timer = page.getByRole('timer');
@@ -54,8 +57,10 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  pressButton(label, scope = this.page) {
-    return this.getButton(label, scope).click();
+  /** While the clock runs, presses are spaced so that the app does not take two for a double tap. */
+  async pressButton(label, scope = this.page) {
+    if (!this.isClockPaused) await this.page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
+    await this.getButton(label, scope).click();
   }
 
   answerDialog(label) {
@@ -146,6 +151,17 @@ export class AppDriver {
     await this.answerDialog(this.t('runner.endConfirm'));
   }
 
+  async pauseClockAt(time) {
+    await this.page.clock.install({ time: Date.parse(time) - 60_000 });
+    await this.page.clock.pauseAt(time);
+    this.isClockPaused = true;
+  }
+
+  async resumeClock() {
+    await this.page.clock.resume();
+    this.isClockPaused = false;
+  }
+
   advanceClock(seconds) {
     return this.page.clock.fastForward(seconds * 1000);
   }
@@ -176,7 +192,7 @@ export class AppDriver {
 
   /** Starts on Recap prep. Resumes the clock, because the count-in follows real playback. */
   async startTake() {
-    await this.page.clock.resume();
+    await this.resumeClock();
     await this.pressButton(this.t('common.start'));
     await this.getButton(this.t('recap.stop')).waitFor();
   }

@@ -21,8 +21,7 @@ function collectViolations(context, baseUrl, violations) {
 
 async function launchWithPausedClock(page, { server, locale, startTime }) {
   const app = await AppDriver.attachToPage(page, server.url, locale);
-  await page.clock.install({ time: Date.parse(startTime) - 60_000 });
-  await page.clock.pauseAt(startTime);
+  await app.pauseClockAt(startTime);
   await app.launchApp();
   return app;
 }

@@ -149,7 +149,7 @@ async function visitFailureStates(app, onScreen) {
 
 /** Navigates through every screen and state, calling `onScreen(name, scrollTarget?)` on each. */
 export async function visitAllScreens(app, onScreen, names) {
-  await app.page.clock.resume();
+  await app.resumeClock();
   await visitEmptyScreens(app, onScreen);
   await app.seedData(createTourData(names));
   await visitSetup(app, onScreen, names);

@@ -1,6 +1,7 @@
 import { readPlanFile } from '../../../src/domain/planFile/read';
 import { planFileName, writePlanFile } from '../../../src/domain/planFile/write';
 import { createPiece, createTwoRoundConfig } from '../../support/configs';
+import { serializeBackup } from '../../support/history';
 
 const PLAN = { name: 'Étude', config: createTwoRoundConfig({}, { audioFileName: 'Etude.mp3' }) };
 const PLAN_TEXT = writePlanFile(PLAN);
@@ -62,6 +63,7 @@ describe('import', () => {
 
   test.each([
     ['truncated JSON', PLAN_TEXT.slice(0, 80), { refused: 'damaged' }],
+    ['a backup', serializeBackup({}), { refused: 'isBackup' }],
     ['an empty file', '', { refused: 'damaged' }],
     ['another format', '{"format":"playlist","version":1}', { refused: 'notAPlan' }],
     ['version 2', PLAN_TEXT.replace('"version": 1', '"version": 2'), { refused: 'newer' }],

@@ -35,7 +35,9 @@ async function renderApp(device = phone) {
   return services;
 }
 
+/** Simulated presses all have the same coordinates, so they are spaced to avoid a double tap. */
 async function pressButton(name) {
+  await act(() => advanceTime(0.4));
   await fireEvent.press(await screen.findByRole('button', { name }, WAIT_OPTIONS));
 }
 

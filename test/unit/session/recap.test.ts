@@ -36,6 +36,13 @@ describe('automatic start', () => {
     expect(session.stateName).toBe('waiting');
   });
 
+  test('is disabled in a session that is continued at the recap', async () => {
+    await (await startAtRecap()).killProcess();
+    const session = await continueSession();
+    await advanceTime(60);
+    expect(session.stateName).toBe('waiting');
+  });
+
   test('is disabled by the setting', async () => {
     const session = await startAtRecap({ settings: { recapAutoStart: false } });
     await advanceTime(60);

@@ -170,6 +170,15 @@ describe('persistence', () => {
     expect(getLoggedSeconds()).toEqual([300, 30, 60, 30, 60]);
   });
 
+  test('a long absence can still be excluded after a kill', async () => {
+    const session = await startSession();
+    await advanceTime(100);
+    await backgroundApp(7200);
+    await session.killProcess();
+    await (await continueSession()).sendEvent('STRIKE_ABSENCE');
+    expect(getLoggedSeconds()).toEqual([100]);
+  });
+
   test('an ended session cannot be continued', async () => {
     const session = await startSession();
     await advanceTime(20);

@@ -56,6 +56,11 @@ describe('an applied plan', () => {
     expect((await launchNew(store)).run.planName).toBe('Étude');
   });
 
+  test('does not name the session once the plan is edited', async () => {
+    await changePlan(store, plan.id, { config: createTwoRoundConfig({ bpm: 99 }) });
+    expect((await launchNew(store)).run.planName).toBeNull();
+  });
+
   test('does not name the session once the setup is edited', async () => {
     await saveSetup(store, { ...plan.config, bpm: 99 });
     expect((await launchNew(store)).run.planName).toBeNull();

@@ -1,6 +1,6 @@
 import { matchAudio } from '../../../src/domain/audioRef';
 import { readLibrary } from '../../../src/store/library';
-import { applyPlan, readPlans, savePlan } from '../../../src/store/plans';
+import { applyPlan, changePlan, readPlans, savePlan } from '../../../src/store/plans';
 import { loadSetup } from '../../../src/store/setup';
 import { deleteTrack, importTrack, readTrackUse, supplyAudio } from '../../../src/store/tracks';
 import {
@@ -80,6 +80,18 @@ describe('audio attached at the prompt of a plan', () => {
   test('is found by the next plan with the same hint', async () => {
     await attachToPlan();
     expect(await resolveHint('Gavotte.mp3')).toBe(track.id);
+  });
+
+  test('gives way to a track that has the hinted name', async () => {
+    await attachToPlan();
+    const hintedTrack = await importTestTrack(store, 'Gavotte.mp3');
+    expect(await resolveHint('Gavotte.mp3')).toBe(hintedTrack.id);
+  });
+
+  test('is no longer found once it is removed from that plan', async () => {
+    await attachToPlan();
+    await changePlan(store, plan.id, { config: createTwoRoundConfig() });
+    expect(await resolveHint('Gavotte.mp3')).toBeNull();
   });
 
   test('also reaches the setup if that plan is applied', async () => {
