@@ -24,33 +24,45 @@ const COLUMNS = [
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 
-function lines(rows: unknown[][], { csvSemicolons }: CsvStyle): string {
-  if (rows.length === 0) return '';
-  const delimiter = csvSemicolons ? ';' : ',';
-  return unparse(rows, { delimiter, newline: LINE_END, escapeFormulae: true }) + LINE_END;
+function getSeparators({ csvSemicolons }: CsvStyle): { delimiter: string; decimalMark: string } {
+  return csvSemicolons
+    ? { delimiter: ';', decimalMark: ',' }
+    : { delimiter: ',', decimalMark: '.' };
 }
 
-export function csvHeader(style: CsvStyle): string {
-  return BYTE_ORDER_MARK + lines([COLUMNS], style);
+/** Escaping dominates the cost of an export and names repeat, so each result is cached. */
+function createTextEscaper(delimiter: string): (text: string) => string {
+  const cache = new Map<string, string>();
+  return (text) => {
+    const field = cache.get(text) ?? unparse([[text]], { delimiter, escapeFormulae: true });
+    cache.set(text, field);
+    return field;
+  };
 }
 
-export function csvRows(sessions: readonly SessionLog[], style: CsvStyle): string {
-  const point = style.csvSemicolons ? ',' : '.';
-  const minutes = (tenths: number): string => `${Math.floor(tenths / 10)}${point}${tenths % 10}`;
+export function formatCsvHeader(style: CsvStyle): string {
+  return BYTE_ORDER_MARK + COLUMNS.join(getSeparators(style).delimiter) + LINE_END;
+}
+
+export function formatCsvRows(sessions: readonly SessionLog[], style: CsvStyle): string {
+  const { delimiter, decimalMark } = getSeparators(style);
+  const escapeText = createTextEscaper(delimiter);
+  const formatMinutes = (tenths: number): string =>
+    `${Math.floor(tenths / 10)}${decimalMark}${tenths % 10}`;
   const rows = sessions.flatMap((session) =>
     withTenths(session.phases).map(([phase, tenths]) => [
-      session.id,
+      escapeText(session.id),
       session.localDate,
       session.localTime,
-      minutes(toTenths(session.totalSec)),
-      phase.phaseName,
+      formatMinutes(toTenths(session.totalSec)),
+      escapeText(phase.phaseName),
       phase.kind,
-      phase.pieceSlot,
-      phase.round,
-      minutes(tenths),
+      phase.pieceSlot ?? '',
+      phase.round ?? '',
+      formatMinutes(tenths),
     ]),
   );
-  return lines(rows, style);
+  return rows.map((fields) => fields.join(delimiter) + LINE_END).join('');
 }
 
 export function csvFileName({ from, to }: DateRange, learnerName: string): string {

@@ -6,7 +6,7 @@ import {
   writeSessionLines,
 } from '../domain/backupFile';
 import { type DateRange, type LocalDate, localDateOf } from '../domain/calendar';
-import { csvFileName, csvHeader, csvRows } from '../domain/csv';
+import { csvFileName, formatCsvHeader, formatCsvRows } from '../domain/csv';
 import type { PlanContent } from '../domain/plan';
 import { planFileName, writePlanFile } from '../domain/planFile/write';
 import type { SessionLog } from '../domain/sessionLog';
@@ -63,9 +63,9 @@ export async function exportCsv(
   if (days.length === 0) return null;
   const settings = await store.read(readSettings);
   const file: HistoryFile = {
-    head: csvHeader(settings),
+    head: formatCsvHeader(settings),
     days,
-    lines: (logs) => csvRows(logs, settings),
+    lines: (logs) => formatCsvRows(logs, settings),
   };
   const name = csvFileName(range ?? spanOf(days), settings.learnerName);
   return store.device.temp.write(name, historyChunks(store, file, onProgress));

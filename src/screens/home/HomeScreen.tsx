@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { LocalDate } from '../../domain/calendar';
 import { useStored } from '../../shell/queries';
 import { useServices } from '../../shell/services';
 import { Button } from '../../ui/Button';
@@ -16,20 +17,24 @@ import { useStartSession } from '../session/launch';
 import { useToday } from '../shared/useTimed';
 import { ContinueOffer } from './ContinueOffer';
 import { Destinations } from './Destinations';
-import { loadHome } from './homeData';
+import { type HomeData, loadHome } from './homeData';
 import { RoutineCard } from './RoutineCard';
 import { Today } from './Today';
 
-export function HomeScreen(): ReactNode {
+/** Memoized, because `HomeScreen` renders again each time it gains or loses focus. */
+const HomeContent = memo(function HomeContent({
+  today,
+  home,
+}: {
+  today: LocalDate;
+  home: HomeData;
+}): ReactNode {
   const { t } = useTranslation();
   const { format } = useServices();
-  const today = useToday();
-  const home = useStored(['home', today], (store) => loadHome(store, today));
   const startSession = useStartSession();
-  const landscape = useLandscape();
-  const Actions = landscape ? Row : Column;
+  const isLandscape = useLandscape();
+  const Actions = isLandscape ? Row : Column;
 
-  if (!home) return <Screen />;
   return (
     <Screen>
       <Body>
@@ -59,16 +64,22 @@ export function HomeScreen(): ReactNode {
             icon="play"
             kind="primary"
             large
-            grow={landscape}
+            grow={isLandscape}
             onPress={startSession}
           />
-          <Column fill={landscape}>
+          <Column fill={isLandscape}>
             <Destinations />
           </Column>
         </Actions>
       </Footer>
     </Screen>
   );
+});
+
+export function HomeScreen(): ReactNode {
+  const today = useToday();
+  const home = useStored(['home', today], (store) => loadHome(store, today));
+  return home ? <HomeContent today={today} home={home} /> : <Screen />;
 }
 
 const styles = StyleSheet.create({

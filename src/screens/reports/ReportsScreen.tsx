@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type LocalDate, mondayOf } from '../../domain/calendar';
@@ -16,20 +16,22 @@ import { WeekSelector } from './WeekSelector';
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const [chosen, setChosen] = useState<LocalDate>();
-  const monday = chosen ?? mondayOf(today);
+  const [selectedMonday, setSelectedMonday] = useState<LocalDate>();
+  const monday = selectedMonday ?? mondayOf(today);
   const report = useStored(['report', monday], (store) => loadReport(store, monday));
+  // The chart fills the viewport, so the cards below it render at a lower priority.
+  const deferredReport = useDeferredValue(report, null);
 
   return (
     <Screen title={t('reports.title')}>
-      <WeekSelector monday={monday} thisMonday={mondayOf(today)} onChange={setChosen} />
+      <WeekSelector monday={monday} thisMonday={mondayOf(today)} onChange={setSelectedMonday} />
       <Body>
-        {report && (
+        {report && <WeekCard report={report} today={today} />}
+        {deferredReport && (
           <>
-            <WeekCard report={report} today={today} />
-            <SessionList sessions={report.sessions} />
-            <TrendCard trend={report.trend} />
-            <TempoCard pieces={report.tempos} />
+            <SessionList sessions={deferredReport.sessions} />
+            <TrendCard trend={deferredReport.trend} />
+            <TempoCard pieces={deferredReport.tempos} />
           </>
         )}
       </Body>

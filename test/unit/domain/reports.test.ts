@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { parse } from 'papaparse';
 
 import { mondayOf } from '../../../src/domain/calendar';
-import { csvFileName, csvHeader, csvRows } from '../../../src/domain/csv';
+import { csvFileName, formatCsvHeader, formatCsvRows } from '../../../src/domain/csv';
 import { changeFrom, splitByName, summariseWeek } from '../../../src/domain/week';
 import { createPiece, createTwoRoundConfig } from '../../support/configs';
 import { createSessionLog } from '../../support/history';
@@ -18,7 +18,7 @@ function createLog(configOverrides = {}, pieceOverrides = {}) {
 }
 
 function exportAndParse(logs) {
-  const text = csvHeader(COMMA_STYLE) + csvRows(logs, COMMA_STYLE);
+  const text = formatCsvHeader(COMMA_STYLE) + formatCsvRows(logs, COMMA_STYLE);
   return parse(text, { header: true, delimiter: ',', skipEmptyLines: true }).data;
 }
 
@@ -80,14 +80,14 @@ describe('weeks', () => {
 
 describe('CSV', () => {
   test('the header has a byte-order mark and ends in CRLF', () => {
-    expect(csvHeader(COMMA_STYLE)).toBe(
+    expect(formatCsvHeader(COMMA_STYLE)).toBe(
       '\uFEFFsession_id,date,start_time,total_min,phase_name,kind,piece,round,actual_min\r\n',
     );
   });
 
   test('a row has the slot as its piece, and null as an empty field', () => {
     const log = createLog();
-    expect(csvRows([log], COMMA_STYLE).split('\r\n').slice(0, 2)).toEqual([
+    expect(formatCsvRows([log], COMMA_STYLE).split('\r\n').slice(0, 2)).toEqual([
       `${log.id},2026-03-02,19:00,8.0,Scales,warmup,,,5.0`,
       `${log.id},2026-03-02,19:00,8.0,Etude,listen,1,1,0.5`,
     ]);
@@ -102,7 +102,9 @@ describe('CSV', () => {
 
   test('the European style uses semicolons and decimal commas', () => {
     const log = createLog({ warmupName: 'A; B' });
-    expect(csvRows([log], { csvSemicolons: true })).toContain(';19:00;8,0;"A; B";warmup;;;5,0\r\n');
+    expect(formatCsvRows([log], { csvSemicolons: true })).toContain(
+      ';19:00;8,0;"A; B";warmup;;;5,0\r\n',
+    );
   });
 
   test('the file name starts with the sanitized name of the learner', () => {
