@@ -10,60 +10,71 @@ import { prepareCue } from './cue';
 import { utteranceOf } from './phaseSounds';
 import { loadRendered } from './renderedSound';
 
-type Effect = (context: SessionContext, tell: (event: SessionEvent) => void) => (() => void) | void;
+type Effect = (
+  context: SessionContext,
+  sendEvent: (event: SessionEvent) => void,
+) => (() => void) | void;
 
-/** An effect that lasts as long as the state that invokes it. */
-function lasting(effect: Effect): ReturnType<typeof fromCallback<EventObject, SessionContext>> {
+/** Runs `effect` when its state is entered, and the cleanup that it returns on exit. */
+function createEffectActor(
+  effect: Effect,
+): ReturnType<typeof fromCallback<EventObject, SessionContext>> {
   return fromCallback<EventObject, SessionContext>(({ input, sendBack }) =>
     effect(input, sendBack),
   );
 }
 
-export const watchPresence = lasting(({ device }, tell) =>
-  device.lifecycle.onPresence((presence) => tell({ type: 'PRESENCE', presence })),
+export const watchPresence = createEffectActor(({ device }, sendEvent) =>
+  device.lifecycle.onPresence((presence) => sendEvent({ type: 'PRESENCE', presence })),
 );
 
-export const keepAwake = lasting(({ device }) => device.lifecycle.keepAwake());
+export const keepAwake = createEffectActor(({ device }) => device.lifecycle.keepAwake());
 
 /**
  * iOS shuts the app's audio down with its last player, and cuts off speech and the camera with it.
  * A player that has played once and is never released prevents that.
  */
-export const holdAudio = lasting(({ device }) => {
+export const holdAudio = createEffectActor(({ device }) => {
   const anchor = loadRendered(device, 'silence', renderSilence());
   void anchor.then((player) => player?.play());
   return () => void anchor.then((player) => player?.release());
 });
 
 /** Announces the recap or, once the session is complete, its end. */
-export const announce = lasting((context, tell) => {
+export const announceRecapOrFinish = createEffectActor((context, sendEvent) => {
   const { device, cues, studio, outcome, progress, timeline } = context;
   if (outcome === 'ended_early') return;
   const recap = outcome ? undefined : currentPhase(progress, timeline);
   const cue = prepareCue(device, recap ? 'recap' : 'finish');
   const utterance = utteranceOf(context, recap ? cues.phase(recap, false) : cues.finish);
-  let wanted = true;
-  // The camera must have let go of the audio first.
-  void studio.close().then(() => wanted && cue.play(utterance, () => tell({ type: 'CUE_DONE' })));
+  let isCancelled = false;
+
+  function playCue(): void {
+    if (!isCancelled) cue.play(utterance, () => sendEvent({ type: 'CUE_DONE' }));
+  }
+
+  // An open camera must release the audio session first. Otherwise the cue precedes the next render.
+  if (studio.isClosed()) playCue();
+  else void studio.close().then(playCue);
   return () => {
-    wanted = false;
+    isCancelled = true;
     cue.release();
   };
 });
 
-export const holdStudio = lasting(
+export const holdStudio = createEffectActor(
   ({ studio }) =>
     () =>
       void studio.close(),
 );
 
-export const roll = lasting(({ studio, run }, tell) =>
+export const roll = createEffectActor(({ studio, run }, sendEvent) =>
   studio.roll({
     onClicks: (positionSec) =>
-      tell({ type: 'METRONOME', metronome: { meter: run.config, positionSec } }),
-    onBegan: () => tell({ type: 'TAKE_BEGAN' }),
-    onEnded: () => tell({ type: 'TAKE_ENDED' }),
-    onInterrupted: () => tell({ type: 'INTERRUPTED' }),
+      sendEvent({ type: 'METRONOME', metronome: { meter: run.config, positionSec } }),
+    onBegan: () => sendEvent({ type: 'TAKE_BEGAN' }),
+    onEnded: () => sendEvent({ type: 'TAKE_ENDED' }),
+    onInterrupted: () => sendEvent({ type: 'INTERRUPTED' }),
   }),
 );
 

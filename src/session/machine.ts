@@ -41,7 +41,7 @@ export const sessionMachine = parts.createMachine({
     summary: {
       id: 'summary',
       entry: 'saveLog',
-      invoke: { src: 'announce', input: ({ context }) => context },
+      invoke: { src: 'announceRecapOrFinish', input: ({ context }) => context },
       on: {
         REFLECT: {
           actions: [

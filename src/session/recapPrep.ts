@@ -15,7 +15,7 @@ export const recapPrep = parts.createStateConfig({
   },
   states: {
     announcing: {
-      invoke: { src: 'announce', input: ({ context }) => context },
+      invoke: { src: 'announceRecapOrFinish', input: ({ context }) => context },
       always: leftTheFront,
       on: { CUE_DONE: 'checking' },
     },

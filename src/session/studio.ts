@@ -22,31 +22,34 @@ export interface Studio {
   finish: () => Promise<TempFile | null>;
   /** Frees everything, and throws away a take that is under way. Never fails. */
   close: () => Promise<void>;
+  /** True if nothing is open, opening or closing. */
+  isClosed: () => boolean;
 }
 
 export function createStudio(device: Device, config: Config): Studio {
   const { audio, capture, temp } = device;
-  const turns = new Mutex();
-  let held: Partial<Equipment & { rolling: Rolling; onInterrupted: () => void }> | null = null;
+  const mutex = new Mutex();
+  let resources: Partial<Equipment & { rolling: Rolling; onInterrupted: () => void }> | null = null;
 
   async function open(facing: Facing | null, signal: AbortSignal): Promise<Medium> {
-    const kit: typeof held = (held = {});
+    const acquired: typeof resources = (resources = {});
     await audio.setMode('recap');
     const track = renderClickTrack(config, config.recapMaxSec);
-    const onInterrupted = (): void => kit.onInterrupted?.();
-    kit.clicks = (await loadRendered(device, 'clicks', track, { onInterrupted })) ?? undefined;
-    if (!kit.clicks) throw new Error('The click track could not be prepared');
+    const onInterrupted = (): void => acquired.onInterrupted?.();
+    acquired.clicks = (await loadRendered(device, 'clicks', track, { onInterrupted })) ?? undefined;
+    if (!acquired.clicks) throw new Error('The click track could not be prepared');
 
     const camera = facing && !signal.aborted ? await capture.openCamera(facing, signal) : null;
-    kit.recorder = camera ?? (signal.aborted ? null : await capture.openMicrophone()) ?? undefined;
-    if (!kit.recorder) throw new Error('Neither the camera nor the microphone opened');
-    return kit.recorder.medium;
+    acquired.recorder =
+      camera ?? (signal.aborted ? null : await capture.openMicrophone()) ?? undefined;
+    if (!acquired.recorder) throw new Error('Neither the camera nor the microphone opened');
+    return acquired.recorder.medium;
   }
 
-  async function packUp(): Promise<TempFile | null> {
-    if (!held) return null;
-    const { clicks, recorder, rolling } = held;
-    held = null;
+  async function releaseResources(): Promise<TempFile | null> {
+    if (!resources) return null;
+    const { clicks, recorder, rolling } = resources;
+    resources = null;
     const file = (await rolling?.stop()) ?? null;
     await recorder?.close();
     clicks?.release();
@@ -56,15 +59,20 @@ export function createStudio(device: Device, config: Config): Studio {
   }
 
   return {
-    open: (facing, signal) => turns.runExclusive(() => open(facing, signal)),
+    open: (facing, signal) => mutex.runExclusive(() => open(facing, signal)),
     roll({ onInterrupted, ...events }) {
-      if (!held?.clicks || !held.recorder) return events.onEnded();
-      held.onInterrupted = onInterrupted;
-      held.rolling = rollTake({ clicks: held.clicks, recorder: held.recorder }, config, events);
+      if (!resources?.clicks || !resources.recorder) return events.onEnded();
+      resources.onInterrupted = onInterrupted;
+      resources.rolling = rollTake(
+        { clicks: resources.clicks, recorder: resources.recorder },
+        config,
+        events,
+      );
     },
-    finish: () => turns.runExclusive(packUp),
+    finish: () => mutex.runExclusive(releaseResources),
+    isClosed: () => resources === null && !mutex.isLocked(),
     async close() {
-      const file = await turns.runExclusive(packUp);
+      const file = await mutex.runExclusive(releaseResources);
       if (file) temp.remove(file);
     },
   };

@@ -1,6 +1,6 @@
 // Injected before the app loads. Records its speech and audio output, and exposes its storage.
 
-const probes = { utterances: [], playbackStarts: [] };
+const probes = { utterances: [], playbackStarts: [], soundStartTimesMs: [] };
 globalThis.probes = probes;
 
 // Headless Chromium has no voices, so each utterance is recorded and completes immediately.
@@ -16,11 +16,16 @@ const BLOCK_SIZE = 2048;
 const CAPTURE_WORKLET = `registerProcessor('capture', class extends AudioWorkletProcessor {
   block = new Float32Array(${BLOCK_SIZE});
   offset = 0;
+  lastSoundSec = -Infinity;
   process([[input]]) {
+    if (input?.some((sample) => sample !== 0)) {
+      if (currentTime - this.lastSoundSec > 1) this.port.postMessage({ soundStartMs: Date.now() });
+      this.lastSoundSec = currentTime;
+    }
     if (input) this.block.set(input, this.offset);
     this.offset = (this.offset + 128) % this.block.length;
     if (this.offset === 0) {
-      this.port.postMessage(this.block.slice());
+      this.port.postMessage({ block: this.block.slice() });
       this.block.fill(0);
     }
     return true;
@@ -36,7 +41,10 @@ probes.startAudioCapture = async (sampleRate) => {
   const workletUrl = URL.createObjectURL(new Blob([CAPTURE_WORKLET], { type: 'text/javascript' }));
   await context.audioWorklet.addModule(workletUrl);
   captureNode = new AudioWorkletNode(context, 'capture');
-  captureNode.port.onmessage = ({ data }) => capturedBlocks.push(data);
+  captureNode.port.onmessage = ({ data }) => {
+    if (data.block) capturedBlocks.push(data.block);
+    else probes.soundStartTimesMs.push(data.soundStartMs);
+  };
   captureNode.connect(context.destination);
 };
 
