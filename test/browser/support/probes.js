@@ -59,12 +59,25 @@ probes.drainSamples = async () => {
 };
 
 const connectedElements = new WeakSet();
+
+function connectToCapture(element) {
+  if (!captureNode || connectedElements.has(element)) return;
+  captureNode.context.createMediaElementSource(element).connect(captureNode);
+  connectedElements.add(element);
+}
+
+// Connecting delays playback, so new elements are connected early and only older ones in `play`.
+globalThis.Audio = new Proxy(Audio, {
+  construct(NativeAudio, args) {
+    const element = new NativeAudio(...args);
+    connectToCapture(element);
+    return element;
+  },
+});
+
 const { play } = HTMLMediaElement.prototype;
 HTMLAudioElement.prototype.play = function () {
-  if (captureNode && !connectedElements.has(this)) {
-    captureNode.context.createMediaElementSource(this).connect(captureNode);
-    connectedElements.add(this);
-  }
+  connectToCapture(this);
   const recordStart = () =>
     probes.playbackStarts.push({ durationSec: this.duration, atMs: Date.now() });
   this.addEventListener('playing', recordStart, { once: true });
