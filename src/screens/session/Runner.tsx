@@ -25,6 +25,10 @@ export function Runner({ onEnd }: SessionViewProps): ReactNode {
   const phase = useSession(({ context }) => currentPhase(context.progress, context.timeline));
   const nextPhase = useSession(({ context }) => context.timeline[context.progress.done.length + 1]);
   const isPaused = useSession((state) => state.matches({ active: { rounds: 'paused' } }));
+  // The layout depends on the whole session, so that Pause never moves between phases.
+  const hasNotes = useSession(({ context }) =>
+    context.run.config.pieces.some(({ note }) => note !== ''),
+  );
   const isLandscape = useLandscape();
   const isCompact = useSafeAreaFrame().height <= MAX_COMPACT_HEIGHT;
   if (!phase) return null;
@@ -40,11 +44,11 @@ export function Runner({ onEnd }: SessionViewProps): ReactNode {
   ) : null;
   const controls = (
     <>
-      {isLandscape && note && <Centerpiece>{note}</Centerpiece>}
+      {isLandscape && hasNotes && <Centerpiece>{note}</Centerpiece>}
       <Text tone="muted" centered>
         {t('runner.next', { phase: nextPhase ? describePhase(nextPhase) : t('summary.title') })}
       </Text>
-      <RunnerControls isPaused={isPaused} isSingleRow={isCompact && note !== null} />
+      <RunnerControls isPaused={isPaused} isSingleRow={hasNotes && isCompact && !isLandscape} />
     </>
   );
 
