@@ -6,9 +6,13 @@ import { chromium } from '@playwright/test';
 
 import { AppDriver } from '../test/browser/support/AppDriver';
 import { LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from '../test/browser/support/chromium';
+import {
+  LONGEST_NAMES,
+  SAMPLE_START_TIME,
+  TYPICAL_NAMES,
+} from '../test/browser/support/sampleData';
 import { serveExport } from '../test/browser/support/server';
-import { visitAllScreens } from '../test/browser/support/tour';
-import { LONGEST_NAMES, TOUR_START_TIME, TYPICAL_NAMES } from '../test/browser/support/tourData';
+import { visitAllScreens } from '../test/browser/support/visitAllScreens';
 
 const VARIANTS = {
   phone: { deviceScaleFactor: 2 },
@@ -25,7 +29,7 @@ async function captureVariant(browser, baseUrl, variant) {
   const { names = TYPICAL_NAMES, ...options } = VARIANTS[variant];
   const page = await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, ...options });
   const app = await AppDriver.attachToPage(page, baseUrl, options.locale);
-  await page.clock.install({ time: TOUR_START_TIME });
+  await page.clock.install({ time: SAMPLE_START_TIME });
   await app.launchApp();
 
   async function captureScreen(name, scrollTarget) {

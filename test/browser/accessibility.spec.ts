@@ -1,10 +1,10 @@
 import axe from 'axe-core';
 
 import { expect, test } from './support/fixtures';
-import { visitAllScreens } from './support/tour';
-import { LONGEST_NAMES, TOUR_START_TIME, TYPICAL_NAMES } from './support/tourData';
+import { LONGEST_NAMES, SAMPLE_START_TIME, TYPICAL_NAMES } from './support/sampleData';
+import { visitAllScreens } from './support/visitAllScreens';
 
-test.use({ startTime: TOUR_START_TIME });
+test.use({ startTime: SAMPLE_START_TIME });
 
 for (const colorScheme of ['light', 'dark']) {
   test(`axe-core finds nothing on any screen in ${colorScheme} mode`, async ({ app, page }) => {

@@ -3,8 +3,8 @@ import { createPiece, DEFAULT_CONFIG } from '../../support/configs';
 import { createPlan, createSessionLog } from '../../support/history';
 
 /** A Saturday, so that the current week has sessions. */
-const TOUR_DATE = '2027-01-16';
-export const TOUR_START_TIME = `${TOUR_DATE}T18:00:00+01:00`;
+const SAMPLE_DATE = '2027-01-16';
+export const SAMPLE_START_TIME = `${SAMPLE_DATE}T18:00:00+01:00`;
 
 export const TYPICAL_NAMES = {
   plan: 'Spring recital',
@@ -30,7 +30,7 @@ export const LONGEST_NAMES = {
   variantCount: 3,
 };
 
-function createTourConfig({ phases, note, variantCount }, daysAgo) {
+function createSampleConfig({ phases, note, variantCount }, daysAgo) {
   const variantIndex = daysAgo % variantCount;
   const [warmupName, firstPieceName, secondPieceName, recapName] = phases.map((name) =>
     variantIndex === 0 ? name : `${variantIndex}${name.slice(1)}`,
@@ -58,13 +58,13 @@ function createTourConfig({ phases, note, variantCount }, daysAgo) {
 }
 
 /** A setup, two plans and 80 days of history with every fifth day off. */
-export function createTourData(names) {
-  const config = createTourConfig(names, 0);
+export function createSampleData(names) {
+  const config = createSampleConfig(names, 0);
   const plans = [createPlan(names.plan, config), createPlan('Sight-reading')];
   const sessions = Array.from({ length: 80 }, (_, index) => index + 1)
     .filter((daysAgo) => daysAgo % 5 !== 3)
     .map((daysAgo) =>
-      createSessionLog(plusDays(TOUR_DATE, -daysAgo), createTourConfig(names, daysAgo)),
+      createSessionLog(plusDays(SAMPLE_DATE, -daysAgo), createSampleConfig(names, daysAgo)),
     );
   return { config, plans, planId: plans[0].id, sessions };
 }

@@ -1,7 +1,7 @@
 import { writePlanFile } from '../../../src/domain/planFile/write';
 import { createPiece, DEFAULT_CONFIG } from '../../support/configs';
 import { createToneWav } from '../../support/signal';
-import { createTourData } from './tourData';
+import { createSampleData } from './sampleData';
 
 async function visitEmptyScreens(app, onScreen) {
   const { t } = app;
@@ -151,7 +151,7 @@ async function visitFailureStates(app, onScreen) {
 export async function visitAllScreens(app, onScreen, names) {
   await app.resumeClock();
   await visitEmptyScreens(app, onScreen);
-  await app.seedData(createTourData(names));
+  await app.seedData(createSampleData(names));
   await visitSetup(app, onScreen, names);
   await visitPlans(app, onScreen, names);
   await visitRunner(app, onScreen);

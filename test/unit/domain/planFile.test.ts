@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { readPlanFile } from '../../../src/domain/planFile/read';
 import { planFileName, writePlanFile } from '../../../src/domain/planFile/write';
 import { createPiece, createTwoRoundConfig } from '../../support/configs';
@@ -82,6 +84,11 @@ describe('import', () => {
     ],
   ])('rejects %s', (_description, content, expectedRefusal) => {
     expect(parsePlan(content)).toMatchObject(expectedRefusal);
+  });
+
+  test('accepts the example in the documentation unchanged', () => {
+    const [, example] = /```json([^`]+)```/.exec(readFileSync('docs/file-formats.md', 'utf8'));
+    expect(parsePlan(example)).toMatchObject({ plan: { name: 'Spring recital' }, adjustments: [] });
   });
 
   test('lists each clamped value and shortened name', () => {

@@ -17,7 +17,7 @@ function createLog(configOverrides = {}, pieceOverrides = {}) {
   );
 }
 
-function exportAndParse(logs) {
+function parseExportedCsv(logs) {
   const text = formatCsvHeader(COMMA_STYLE) + formatCsvRows(logs, COMMA_STYLE);
   return parse(text, { header: true, delimiter: ',', skipEmptyLines: true }).data;
 }
@@ -29,7 +29,7 @@ function sumTenths(rows) {
 describe('rounding', () => {
   test('ten rounds of 45 + 75 s after 60 s add up to 21.0 min', () => {
     const log = createLog({ warmupSec: 60 }, { listenSec: 45, practiceSec: 75, rounds: 10 });
-    expect(sumTenths(exportAndParse([log]))).toBe(210);
+    expect(sumTenths(parseExportedCsv([log]))).toBe(210);
   });
 
   test('three sessions of 608 s add up to 30.3 min', () => {
@@ -46,7 +46,7 @@ describe('rounding', () => {
     fc.assert(
       fc.property(fc.array(pieceArbitrary), (pieces) => {
         const logs = pieces.map((piece) => createLog({}, piece));
-        expect(sumTenths(exportAndParse(logs))).toBe(summariseWeek(MONDAY, logs).tenths);
+        expect(sumTenths(parseExportedCsv(logs))).toBe(summariseWeek(MONDAY, logs).tenths);
       }),
     );
   });
@@ -96,7 +96,7 @@ describe('CSV', () => {
   test.each(['=1+1', '-5 bpm', '+8va', '@home'])(
     'the name %s is guarded against formula evaluation',
     (name) => {
-      expect(exportAndParse([createLog({ warmupName: name })])[0].phase_name).toBe(`'${name}`);
+      expect(parseExportedCsv([createLog({ warmupName: name })])[0].phase_name).toBe(`'${name}`);
     },
   );
 

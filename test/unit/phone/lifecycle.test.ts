@@ -4,7 +4,7 @@ import { flushPromises, phone } from '../../support/stubbedPhone';
 
 const { keepAwake } = phone.lifecycle;
 
-async function leaveAndReturn() {
+async function backgroundAndResumeApp() {
   await flushPromises();
   setAppState('background');
   setAppState('active');
@@ -13,14 +13,14 @@ async function leaveAndReturn() {
 
 test('the wake lock is reacquired on return to the foreground', async () => {
   keepAwake();
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
   expect(wakeLock.isHeld).toBe(true);
 });
 
 test('a released wake lock is not reacquired', async () => {
   const releaseWakeLock = keepAwake();
   releaseWakeLock();
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
   expect(wakeLock.isHeld).toBe(false);
 });
 
@@ -36,6 +36,6 @@ test('a rejected acquisition is retried on return to the foreground', async () =
   keepAwake();
   await flushPromises();
   wakeLock.error = null;
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
   expect(wakeLock.isHeld).toBe(true);
 });

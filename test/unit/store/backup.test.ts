@@ -36,7 +36,7 @@ beforeEach(async () => {
   ({ store } = await launchApp());
 });
 
-function restoreFrom(content) {
+function restoreContent(content) {
   return restoreBackup(store, readBackup(Buffer.from(content)));
 }
 
@@ -56,21 +56,21 @@ test('a backup restored on a clean install reproduces the database', async () =>
 
   await reinstallApp();
   ({ store } = await launchApp());
-  await restoreFrom(backupBytes);
+  await restoreContent(backupBytes);
   expect(dumpDatabase()).toEqual(expectedDump);
 });
 
 test('restoring twice is the same as once', async () => {
   await savePlan(store, createPlan('Exam prep'));
-  await restoreFrom(BACKUP_TEXT);
+  await restoreContent(BACKUP_TEXT);
   const expectedDump = dumpDatabase();
-  expect(await restoreFrom(BACKUP_TEXT)).toEqual({ sessions: 0, plans: 0 });
+  expect(await restoreContent(BACKUP_TEXT)).toEqual({ sessions: 0, plans: 0 });
   expect(dumpDatabase()).toEqual(expectedDump);
 });
 
 test('existing sessions are kept', async () => {
   await addTestRecording(store);
-  await restoreFrom(BACKUP_TEXT);
+  await restoreContent(BACKUP_TEXT);
   expect(queryColumn('select local_date from sessions order by 1')).toEqual([
     '2026-05-04',
     '2026-05-05',
@@ -79,15 +79,15 @@ test('existing sessions are kept', async () => {
 });
 
 test('a plan that was edited after the backup keeps its edit', async () => {
-  await restoreFrom(BACKUP_TEXT);
+  await restoreContent(BACKUP_TEXT);
   await changePlan(store, PLAN.id, { name: 'Recital' });
-  await restoreFrom(BACKUP_TEXT);
+  await restoreContent(BACKUP_TEXT);
   expect(await store.read(readPlans)).toMatchObject([{ name: 'Recital' }]);
 });
 
 test('a different plan with the same name is kept beside the restored one', async () => {
   await savePlan(store, createPlan('EXAM PREP'));
-  await restoreFrom(BACKUP_TEXT);
+  await restoreContent(BACKUP_TEXT);
   expect(await store.read(readPlans)).toMatchObject([
     { name: 'EXAM PREP' },
     { name: 'Exam prep (2)' },
@@ -97,13 +97,13 @@ test('a different plan with the same name is kept beside the restored one', asyn
 test('an invalid last session rolls the whole restore back', async () => {
   const expectedDump = dumpDatabase();
   expect(
-    await restoreFrom(BACKUP_TEXT.replace('"localDate":"2026-05-05"', '"localDate":"May"')),
+    await restoreContent(BACKUP_TEXT.replace('"localDate":"2026-05-05"', '"localDate":"May"')),
   ).toBe('damaged');
   expect(dumpDatabase()).toEqual(expectedDump);
 });
 
 test('a byte-order mark and CRLF line endings are accepted', async () => {
-  expect(await restoreFrom(`\uFEFF${BACKUP_TEXT.replaceAll('\n', '\r\n')}`)).toEqual({
+  expect(await restoreContent(`\uFEFF${BACKUP_TEXT.replaceAll('\n', '\r\n')}`)).toEqual({
     sessions: 2,
     plans: 1,
   });
