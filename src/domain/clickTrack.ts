@@ -30,7 +30,8 @@ export function beatInBar({ beatsPerBar, countInBeats }: Meter, beat: number): n
 
 /**
  * The metronome as one WAV file, a chunk at a time. Each click is placed from its beat index, never
- * from the click before it, so rounding cannot add up.
+ * from the click before it, so rounding errors cannot accumulate. The chunks share one buffer, so the
+ * caller must consume each before requesting the next.
  */
 export function* renderClickTrack(
   meter: Meter,
@@ -41,15 +42,16 @@ export function* renderClickTrack(
   const sampleCount = toSamples(beatSec(meter, meter.countInBeats) + playingSec + SPARE_SEC);
   yield wavHeader(sampleCount);
 
-  for (let first = 0; first < sampleCount; first += CHUNK_SAMPLES) {
-    const chunk = new Int16Array(Math.min(CHUNK_SAMPLES, sampleCount - first));
+  const buffer = new Int16Array(CHUNK_SAMPLES);
+  for (let startSample = 0; startSample < sampleCount; startSample += CHUNK_SAMPLES) {
+    const chunk = buffer.subarray(0, sampleCount - startSample).fill(0);
     // The first beat began in the chunk before, and may still be ringing.
-    for (let beat = Math.max(0, beatAt(meter, first / SAMPLE_RATE)); ; beat++) {
-      const offset = toSamples(beatSec(meter, beat)) - first;
+    for (let beat = Math.max(0, beatAt(meter, startSample / SAMPLE_RATE)); ; beat++) {
+      const offset = toSamples(beatSec(meter, beat)) - startSample;
       if (offset >= chunk.length) break;
       const click = beatInBar(meter, beat) === 1 ? accent : plain;
       chunk.set(click.subarray(Math.max(0, -offset), chunk.length - offset), Math.max(0, offset));
     }
-    yield new Uint8Array(chunk.buffer);
+    yield new Uint8Array(chunk.buffer, 0, chunk.byteLength);
   }
 }

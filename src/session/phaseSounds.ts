@@ -8,8 +8,10 @@ import { loadReference, type Sound } from './referenceSound';
 import { loadRendered } from './renderedSound';
 
 const UNDER_CUE_VOLUME = 0.25;
-/** The next phase loads once this one is under way, and does not compete with its start. */
-const LOAD_NEXT_AFTER_MS = 1000;
+/** A player that idles for much longer can be suspended, and is then slow to start. */
+const PRELOAD_LEAD_SEC = 8;
+/** Keeps preloading from competing with the start of the current phase. */
+const MIN_PRELOAD_DELAY_SEC = 1;
 
 interface PhaseSound {
   start: (withCue: boolean) => void;
@@ -24,11 +26,11 @@ function preparePhase(
   context: SessionContext,
   phase: Phase,
   elapsedSec: number,
-  tell: (event: SessionEvent) => void,
+  sendEvent: (event: SessionEvent) => void,
 ): PhaseSound {
   const { device, cues } = context;
   const { reference, click } = phase;
-  const onInterrupted = (): void => tell({ type: 'INTERRUPTED' });
+  const onInterrupted = (): void => sendEvent({ type: 'INTERRUPTED' });
   const cue = prepareCue(device, phase.kind);
   let sound: Promise<Sound | null> = Promise.resolve(null);
   let released = false;
@@ -59,9 +61,12 @@ function preparePhase(
         if (withCue) loaded?.setVolume(UNDER_CUE_VOLUME);
         loaded?.play();
         if (loaded && click) {
-          tell({ type: 'METRONOME', metronome: { meter: click, positionSec: loaded.positionSec } });
+          sendEvent({
+            type: 'METRONOME',
+            metronome: { meter: click, positionSec: loaded.positionSec },
+          });
         }
-        if (!loaded && (reference || click)) tell({ type: 'SOUND_MISSING' });
+        if (!loaded && (reference || click)) sendEvent({ type: 'SOUND_MISSING' });
       });
     },
     release() {
@@ -80,8 +85,8 @@ export interface BeginPhase {
 }
 
 /**
- * Sounds the current phase, and keeps the next one loaded so that it starts on time. Each phase has
- * players of its own, because a phone may resume an old one by itself.
+ * Plays the current phase's audio, and preloads the next phase's. Players are never reused across
+ * phases, because the system can resume a paused player automatically.
  */
 export const phaseSounds = fromCallback<BeginPhase, SessionContext>(
   ({ input, receive, sendBack }) => {
@@ -107,9 +112,11 @@ export const phaseSounds = fromCallback<BeginPhase, SessionContext>(
       releaseAll();
       current = loaded ?? prepare(index, elapsedSec);
       current?.start(withCue);
+      const remainingSec = (input.timeline[index]?.plannedSec ?? 0) - elapsedSec;
+      const preloadDelaySec = Math.max(MIN_PRELOAD_DELAY_SEC, remainingSec - PRELOAD_LEAD_SEC);
       timer = setTimeout(() => {
         next = { index: index + 1, sound: prepare(index + 1, 0) };
-      }, LOAD_NEXT_AFTER_MS);
+      }, preloadDelaySec * 1000);
     });
 
     return releaseAll;

@@ -6,7 +6,9 @@ import { findOnsets, measurePeak } from '../../support/signal';
 const HEADER_BYTES = 44;
 
 function decodeClickTrack(meter, durationSec) {
-  const wav = Buffer.concat([...renderClickTrack(meter, durationSec)]);
+  const wav = Buffer.concat(
+    Array.from(renderClickTrack(meter, durationSec), (chunk) => chunk.slice()),
+  );
   const sampleRate = wav.readUInt32LE(24);
   const samples = new Int16Array(
     wav.buffer,
