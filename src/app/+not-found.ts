@@ -1,1 +1,1 @@
-export { GoHome as default } from '../screens/shared/GoHome';
+export { GoHome as default } from '../screens/common/GoHome';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Body, Screen } from '../../ui/Screen';
-import { goHome } from '../shared/GoHome';
+import { goHome } from '../common/GoHome';
 
 /** Takes the place of a screen that threw. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {

@@ -7,7 +7,7 @@ import { useServices } from '../../shell/services';
 import type { UnfinishedSession } from '../../store/launch';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { useTimed } from '../shared/useTimed';
+import { useTimed } from '../common/useTimed';
 
 interface ContinueOfferProps {
   session: UnfinishedSession;

@@ -14,7 +14,7 @@ import { RoutineStrip } from '../../ui/RoutineStrip';
 import { Row } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { space, TARGET } from '../../ui/tokens';
-import { SupplyAudioButton } from '../shared/SupplyAudioButton';
+import { SupplyAudioButton } from '../common/SupplyAudioButton';
 import type { HomeData } from './homeData';
 
 export function RoutineCard({

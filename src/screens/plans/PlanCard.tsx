@@ -15,7 +15,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { usePalette } from '../../ui/theme';
 import { space } from '../../ui/tokens';
-import { SupplyAudioButton } from '../shared/SupplyAudioButton';
+import { SupplyAudioButton } from '../common/SupplyAudioButton';
 import { usePlanActions } from './usePlanActions';
 
 interface PlanCardProps {

@@ -16,7 +16,7 @@ import {
   savePlan,
 } from '../../store/plans';
 import { setupIsUnsaved } from '../../store/setup';
-import { goHome } from '../shared/GoHome';
+import { goHome } from '../common/GoHome';
 
 export interface PlanActions {
   apply: () => void;

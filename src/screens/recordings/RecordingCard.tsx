@@ -11,8 +11,8 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/tokens';
-import { useTakeUri } from '../shared/TakePlayer';
-import { useDeleteTake } from '../shared/useDeleteTake';
+import { useTakeUri } from '../common/TakePlayer';
+import { useDeleteTake } from '../common/useDeleteTake';
 import { TakeFacts } from './TakeFacts';
 
 function GoneNote({ take }: { take: ListedRecording }): ReactNode {

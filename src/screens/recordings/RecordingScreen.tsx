@@ -8,9 +8,9 @@ import { readRecording } from '../../store/recordings';
 import { Button } from '../../ui/Button';
 import { Body, goBack, Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
-import { GoHome } from '../shared/GoHome';
-import { TakeComparer } from '../shared/TakeComparer';
-import { useDeleteTake } from '../shared/useDeleteTake';
+import { GoHome } from '../common/GoHome';
+import { TakeComparer } from '../common/TakeComparer';
+import { useDeleteTake } from '../common/useDeleteTake';
 import { TakeFacts } from './TakeFacts';
 
 export function RecordingScreen(): ReactNode {

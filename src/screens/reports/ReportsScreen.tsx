@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type LocalDate, mondayOf } from '../../domain/calendar';
 import { useStored } from '../../shell/queries';
 import { Body, Footer, Screen } from '../../ui/Screen';
-import { useToday } from '../shared/useTimed';
+import { useToday } from '../common/useTimed';
 import { ExportCsv } from './ExportCsv';
 import { loadReport } from './reportData';
 import { SessionList } from './SessionList';

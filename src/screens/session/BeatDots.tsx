@@ -5,7 +5,7 @@ import { beatAt, beatInBar, beatSec, type Meter } from '../../domain/clickTrack'
 import { Row } from '../../ui/Stack';
 import { usePalette } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
-import { useTimed } from '../shared/useTimed';
+import { useTimed } from '../common/useTimed';
 import { useSession } from './sessionActor';
 
 /** The number in its bar of the beat that last sounded, read from the audio's own position. */

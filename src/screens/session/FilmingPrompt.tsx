@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { useTimed } from '../shared/useTimed';
+import { useTimed } from '../common/useTimed';
 import { BeatDots, useBeatInBar } from './BeatDots';
 import { BigDigits } from './Centerpiece';
 import type { FilmingStep } from './filmingStep';

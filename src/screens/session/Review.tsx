@@ -5,7 +5,7 @@ import { clockText } from '../../domain/typing';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
-import { TakeComparer } from '../shared/TakeComparer';
+import { TakeComparer } from '../common/TakeComparer';
 import { useSend, useSession } from './sessionActor';
 import { type SessionViewProps, Stage } from './Stage';
 

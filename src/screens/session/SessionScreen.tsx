@@ -7,7 +7,7 @@ import { useServices } from '../../shell/services';
 import { useToast } from '../../shell/ToastHost';
 import { Choices, Dialog } from '../../ui/Dialog';
 import { usePalette } from '../../ui/theme';
-import { GoHome } from '../shared/GoHome';
+import { GoHome } from '../common/GoHome';
 import { Filming } from './Filming';
 import { launchHandover } from './launch';
 import { Review } from './Review';

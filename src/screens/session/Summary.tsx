@@ -16,7 +16,7 @@ import { Body, Footer, Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Heading, Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
-import { goHome } from '../shared/GoHome';
+import { goHome } from '../common/GoHome';
 import { ReflectionCard } from './ReflectionCard';
 import { useSession } from './sessionActor';
 import { SessionNotices } from './SessionNotices';

@@ -16,9 +16,9 @@ import { Button } from '../../ui/Button';
 import { Body, goBack, Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { GoHome } from '../shared/GoHome';
-import { TakePlayer } from '../shared/TakePlayer';
-import { useDeleteTake } from '../shared/useDeleteTake';
+import { GoHome } from '../common/GoHome';
+import { TakePlayer } from '../common/TakePlayer';
+import { useDeleteTake } from '../common/useDeleteTake';
 import { PhaseList } from './PhaseList';
 import { SessionFacts } from './SessionFacts';
 

@@ -6,7 +6,7 @@ import { useStoredOnce } from '../../shell/queries';
 import { useServices } from '../../shell/services';
 import { changePlan, readPlan } from '../../store/plans';
 import { goBack, Screen } from '../../ui/Screen';
-import { GoHome } from '../shared/GoHome';
+import { GoHome } from '../common/GoHome';
 import { ConfigForm, type SaveAction } from './ConfigForm';
 
 /** Edits a plan, and leaves the active setup alone. */

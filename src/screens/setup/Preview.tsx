@@ -9,8 +9,8 @@ import { Button } from '../../ui/Button';
 import { Fold } from '../../ui/Fold';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { AudioBar } from '../shared/AudioBar';
-import { usePlayback } from '../shared/usePlayback';
+import { AudioBar } from '../common/AudioBar';
+import { usePlayback } from '../common/usePlayback';
 import type { PieceForm } from './usePiece';
 
 const NUDGE_SEC = 0.5;

@@ -11,7 +11,7 @@ import { Fold } from '../../ui/Fold';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
-import { useImportTrack } from '../shared/useImportTrack';
+import { useImportTrack } from '../common/useImportTrack';
 import { Preview } from './Preview';
 import { TrackLine, TrackList } from './TrackList';
 import type { PieceForm } from './usePiece';
