@@ -30,6 +30,10 @@ export function trackOf(
   return tracks.find((track) => track.id === audioId);
 }
 
+export function usesTrack(config: Config, audioId: PieceSetup['audioId']): boolean {
+  return config.pieces.some((piece) => piece.audioId === audioId);
+}
+
 export function attachTrack(piece: PieceSetup, track: AudioRef): Attached {
   const marks = refitMarks(piece, track.durationSec);
   const audioFileName = piece.audioFileName ?? track.fileName;

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm/sql';
 
+import { usesTrack } from '../domain/audioRef';
 import { localDateOf, localTimeOf } from '../domain/calendar';
 import { NOT_STARTED } from '../domain/progress';
 import type { Recording } from '../domain/recording';
@@ -63,7 +64,7 @@ export async function launchNew(store: Store): Promise<Launch> {
     localTime: localTimeOf(nowMs),
     planName,
     config,
-    tracks: library.filter(({ id }) => config.pieces.some(({ audioId }) => audioId === id)),
+    tracks: library.filter(({ id }) => usesTrack(config, id)),
   };
   return launchFrom(store, { run, progress: NOT_STARTED, absentFrom: null });
 }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm/sql';
 import { getTableColumns } from 'drizzle-orm/utils';
 
-import { matchAudio, type Matched } from '../domain/audioRef';
+import { matchAudio, type Matched, usesTrack } from '../domain/audioRef';
 import type { Config } from '../domain/config';
 import { freeName, nameKey } from '../domain/names';
 import type { Plan, PlanContent } from '../domain/plan';
@@ -57,7 +57,7 @@ export function savePlan(store: Store, { name, config }: PlanContent): Promise<P
 /** A track that is removed from a plan may have been a wrong pick, so its hint is unmapped. */
 async function deleteDetachedHints(db: Db, before: Config, after: Config): Promise<void> {
   for (const { audioId, audioFileName } of before.pieces) {
-    const isDetached = !after.pieces.some((piece) => piece.audioId === audioId);
+    const isDetached = !usesTrack(after, audioId);
     if (isDetached && audioFileName !== null) {
       await db.delete(audioHints).where(eq(audioHints.hintKey, nameKey(audioFileName)));
     }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm/sql';
 
 import type { TempFile } from '../device/files';
-import { type Attached, attachTrack, type AudioRef } from '../domain/audioRef';
+import { type Attached, attachTrack, type AudioRef, usesTrack } from '../domain/audioRef';
 import type { Config, PieceSetup } from '../domain/config';
 import { extensionOf, nameKey } from '../domain/names';
 import type { Db } from './db';
@@ -33,10 +33,6 @@ export async function importTrack(store: Store, file: TempFile): Promise<AudioRe
   return track;
 }
 
-function uses(config: Config, audioId: string): boolean {
-  return config.pieces.some((piece) => piece.audioId === audioId);
-}
-
 function without(config: Config, audioId: string): Config {
   const pieces = config.pieces.map((piece) =>
     piece.audioId === audioId ? { ...piece, audioId: null } : piece,
@@ -51,9 +47,9 @@ export interface TrackUse {
 
 export async function readTrackUse(db: Db, audioId: string): Promise<TrackUse> {
   const setup = await readSavedSetup(db);
-  const plans = (await readPlans(db)).filter(({ config }) => uses(config, audioId));
+  const plans = (await readPlans(db)).filter(({ config }) => usesTrack(config, audioId));
   return {
-    inSetup: setup !== undefined && uses(setup.config, audioId),
+    inSetup: setup !== undefined && usesTrack(setup.config, audioId),
     planNames: plans.map(({ name }) => name),
   };
 }
@@ -64,7 +60,7 @@ export function deleteTrack(store: Store, audioId: string): Promise<void> {
     const setup = await readSavedSetup(db);
     if (setup) await writeSetup(db, without(setup.config, audioId), setup.planId);
     for (const plan of await readPlans(db)) {
-      if (!uses(plan.config, audioId)) continue;
+      if (!usesTrack(plan.config, audioId)) continue;
       await writePlan(db, { ...plan, config: without(plan.config, audioId) });
     }
     return db.delete(audioRefs).where(eq(audioRefs.id, audioId)).returning();
