@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { Facing } from '../device/capture';
+import type { Facing, Recorder } from '../device/capture';
 import type { Device } from '../device/device';
 import type { TempFile } from '../device/files';
 import { renderClickTrack } from '../domain/clickTrack';
@@ -31,19 +31,33 @@ export function createStudio(device: Device, config: Config): Studio {
   const mutex = new Mutex();
   let resources: Partial<Equipment & { rolling: Rolling; onInterrupted: () => void }> | null = null;
 
-  async function open(facing: Facing | null, signal: AbortSignal): Promise<Medium> {
-    const acquired: typeof resources = (resources = {});
+  async function openRecorder(
+    facing: Facing | null,
+    signal: AbortSignal,
+  ): Promise<Recorder | null> {
+    if (facing && !signal.aborted) {
+      const camera = await capture.openCamera(facing, signal);
+      if (camera) return camera;
+    }
+    return signal.aborted ? null : capture.openMicrophone();
+  }
+
+  /** Stores each resource as it is acquired, so that `releaseResources` can undo a partial failure. */
+  async function acquireResources(facing: Facing | null, signal: AbortSignal): Promise<Medium> {
+    const acquired: typeof resources = {};
+    resources = acquired;
     await audio.setMode('recap');
+
     const track = renderClickTrack(config, config.recapMaxSec);
     const onInterrupted = (): void => acquired.onInterrupted?.();
-    acquired.clicks = (await loadRendered(device, 'clicks', track, { onInterrupted })) ?? undefined;
-    if (!acquired.clicks) throw new Error('The click track could not be prepared');
+    const clicks = await loadRendered(device, 'clicks', track, { onInterrupted });
+    if (!clicks) throw new Error('The click track could not be prepared');
+    acquired.clicks = clicks;
 
-    const camera = facing && !signal.aborted ? await capture.openCamera(facing, signal) : null;
-    acquired.recorder =
-      camera ?? (signal.aborted ? null : await capture.openMicrophone()) ?? undefined;
-    if (!acquired.recorder) throw new Error('Neither the camera nor the microphone opened');
-    return acquired.recorder.medium;
+    const recorder = await openRecorder(facing, signal);
+    if (!recorder) throw new Error('Neither the camera nor the microphone opened');
+    acquired.recorder = recorder;
+    return recorder.medium;
   }
 
   async function releaseResources(): Promise<TempFile | null> {
@@ -59,7 +73,7 @@ export function createStudio(device: Device, config: Config): Studio {
   }
 
   return {
-    open: (facing, signal) => mutex.runExclusive(() => open(facing, signal)),
+    open: (facing, signal) => mutex.runExclusive(() => acquireResources(facing, signal)),
     roll({ onInterrupted, ...events }) {
       if (!resources?.clicks || !resources.recorder) return events.onEnded();
       resources.onInterrupted = onInterrupted;
